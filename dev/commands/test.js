@@ -1,0 +1,3 @@
+import { runWithEmulators } from '../emulators/runWithEmulators.js';
+
+process.exitCode = await runWithEmulators(['jest', ...process.argv.slice(2)]);

@@ -1,0 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
+export function createId() {
+  return randomUUID().replaceAll('-', '').slice(0, 20);
+}

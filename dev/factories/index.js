@@ -1,0 +1,4 @@
+export * from './complexes.js';
+export * from './createId.js';
+export * from './matches.js';
+export * from './people.js';

@@ -1,0 +1,59 @@
+import { HttpsError, onCall } from 'firebase-functions/https';
+import { ValidationError } from 'yup';
+import { createInvalidInputError, DomainError, REGION } from '../domain/index.js';
+import { createContext } from './createContext.js';
+import { parseSnapshot } from './documents.js';
+import { toHttpsError } from './toHttpsError.js';
+
+function parseInput(schema, data) {
+  try {
+    return schema.validateSync(data ?? {}, { stripUnknown: true });
+  } catch (error) {
+    if (!ValidationError.isError(error)) {
+      throw error;
+    }
+    const topLevelField = error.path.split(/[.[]/)[0];
+    throw createInvalidInputError(topLevelField || 'data', error.message);
+  }
+}
+
+// An ID token outlives its account by up to an hour, so `revokedAccounts` is checked on each call.
+async function getActiveProfile(db, userId) {
+  const [profile, revocation] = await db.getAll(
+    db.doc(`profiles/${userId}`),
+    db.doc(`revokedAccounts/${userId}`),
+  );
+  if (revocation.exists) {
+    throw new DomainError('permission-denied', `account ${userId} is revoked`, {
+      variant: 'account-revoked',
+    });
+  }
+  if (!profile.exists) {
+    throw new DomainError('permission-denied', `account ${userId} has no profile`);
+  }
+  return parseSnapshot(profile);
+}
+
+/**
+ * Builds a callable that checks sign-in, `schema` and the caller's profile, then runs
+ * `handler({ db, pushGateway, clock, userId, profile }, input)`.
+ * With `requiresProfile: false`, `profile` is null and the handler checks revocation itself.
+ */
+export function createCallable(dependencies, { schema, handler, requiresProfile = true, options }) {
+  return onCall({ region: REGION, ...options }, async request => {
+    if (!request.auth) {
+      throw new HttpsError('unauthenticated', 'request.auth is missing', {
+        reason: 'permission-denied',
+      });
+    }
+    try {
+      const input = parseInput(schema, request.data);
+      const context = createContext(dependencies);
+      const userId = request.auth.uid;
+      const profile = requiresProfile ? await getActiveProfile(context.db, userId) : null;
+      return await handler({ ...context, userId, profile }, input);
+    } catch (error) {
+      throw toHttpsError(error);
+    }
+  });
+}
