@@ -1,3 +1,5 @@
-export function createAwardFunctions() {
-  return {};
+import { createRecordVote } from './recordVote.js';
+
+export function createAwardFunctions(dependencies) {
+  return { recordVote: createRecordVote(dependencies) };
 }

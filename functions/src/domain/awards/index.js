@@ -1,1 +1,2 @@
-export {};
+export * from './awardResults.js';
+export * from './voting.js';
