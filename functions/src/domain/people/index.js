@@ -1,1 +1,4 @@
-export {};
+export * from './appInvites.js';
+export * from './friendships.js';
+export * from './inviteCodes.js';
+export * from './reports.js';

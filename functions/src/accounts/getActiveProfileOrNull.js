@@ -1,0 +1,10 @@
+import { parseSnapshot } from '../core/documents.js';
+
+/** Returns null when the account is unknown, disabled, deleted or being deleted. */
+export async function getActiveProfileOrNull({ db, transaction }, userId) {
+  const [profile, revocation] = await transaction.getAll(
+    db.doc(`profiles/${userId}`),
+    db.doc(`revokedAccounts/${userId}`),
+  );
+  return revocation.exists ? null : parseSnapshot(profile);
+}

@@ -1,0 +1,24 @@
+import { parseRequiredSnapshot } from '../core/documents.js';
+import { createInvalidInputError } from '../domain/index.js';
+import { getFriendshipReference } from '../friends/friendshipDocuments.js';
+
+export async function blockPlayer({ db, clock, userId }, { userId: blockedId }) {
+  if (blockedId === userId) {
+    throw createInvalidInputError('userId', "You can't block yourself.");
+  }
+  await db.runTransaction(async transaction => {
+    const [block, profile] = await transaction.getAll(
+      db.doc(`blocks/${userId}_${blockedId}`),
+      db.doc(`profiles/${blockedId}`),
+    );
+    parseRequiredSnapshot(profile);
+    if (!block.exists) {
+      transaction.create(block.ref, {
+        ownerId: userId,
+        blockedId,
+        createdAt: new Date(clock.now()),
+      });
+      transaction.delete(getFriendshipReference(db, userId, blockedId));
+    }
+  });
+}

@@ -1,0 +1,3 @@
+export async function unblockPlayer({ db, userId }, { userId: blockedId }) {
+  await db.doc(`blocks/${userId}_${blockedId}`).delete();
+}
