@@ -1,3 +1,5 @@
-export function createChatFunctions() {
-  return {};
+import { createNotifyChatMessage } from './notifyChatMessage.js';
+
+export function createChatFunctions(dependencies) {
+  return { notifyChatMessage: createNotifyChatMessage(dependencies) };
 }

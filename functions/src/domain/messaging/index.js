@@ -1,1 +1,2 @@
-export {};
+export * from './chat.js';
+export * from './reminders.js';
