@@ -1,3 +1,6 @@
-export function createBookingFunctions() {
-  return {};
+import { createBookSlot } from './bookSlot.js';
+import { createCancelMatch } from './cancelMatch.js';
+
+export function createBookingFunctions(dependencies) {
+  return { bookSlot: createBookSlot(dependencies), cancelMatch: createCancelMatch(dependencies) };
 }

@@ -1,3 +1,5 @@
-export function createSlotFunctions() {
-  return {};
+import { createGenerateSlots } from './generateSlots.js';
+
+export function createSlotFunctions(dependencies) {
+  return { generateSlots: createGenerateSlots(dependencies) };
 }

@@ -1,0 +1,67 @@
+import { parseRequiredSnapshot } from '../core/documents.js';
+import { createMatchPushes, sendPushes } from '../core/pushes.js';
+import { hasStarted, NOTIFICATION_TYPES } from '../domain/index.js';
+import { regenerateSlots } from '../slots/regenerateSlots.js';
+import { releaseSlot } from '../slots/releaseSlot.js';
+import { refundFreeGame } from './refundFreeGame.js';
+import { revokeMatchCredits } from './revokeMatchCredits.js';
+
+async function writeCancellation({ db, transaction }, { match, cancellationReason, now }) {
+  const store = { db, transaction };
+  const snapshots = await transaction.getAll(
+    db.doc(`bookings/${match.id}`),
+    db.doc(`slots/${match.slotId}`),
+    db.doc(`complexes/${match.complexId}`),
+    db.doc(`pitches/${match.pitchId}`),
+  );
+  const [booking, slot, complex, pitch] = snapshots.map(parseRequiredSnapshot);
+  const isNoShow = hasStarted(match, now);
+
+  if (match.state !== 'upcoming') {
+    await revokeMatchCredits(store, { match, now });
+  } else if (!isNoShow && booking.pointsSpent > 0) {
+    await refundFreeGame(store, { booking, now });
+  }
+  transaction.update(db.doc(`matches/${match.id}`), {
+    state: 'cancelled',
+    cancellationReason: cancellationReason || null,
+    isNoShow,
+  });
+  transaction.update(db.doc(`bookings/${match.id}`), { status: 'cancelled' });
+  return releaseSlot(store, { slot, complex, pitch });
+}
+
+/**
+ * Cancels a match in its own transaction, releases its slot and notifies its members. From the
+ * start time onwards it records a no-show. A match that is already cancelled is left as it is.
+ * The optional `assertAllowed(match, now)` runs inside the transaction, and throws to refuse.
+ */
+export async function applyCancellation(
+  context,
+  { matchId, actorId, cancellationReason, assertAllowed },
+) {
+  const { db, clock } = context;
+  const cancellation = await db.runTransaction(async transaction => {
+    const match = parseRequiredSnapshot(await transaction.get(db.doc(`matches/${matchId}`)));
+    const now = clock.now();
+    assertAllowed?.(match, now);
+    if (match.state === 'cancelled') {
+      return null;
+    }
+    const release = await writeCancellation(
+      { db, transaction },
+      { match, cancellationReason, now },
+    );
+    return { match, isSlotDeleted: release.isDeleted };
+  });
+  if (!cancellation) {
+    return;
+  }
+
+  const { match, isSlotDeleted } = cancellation;
+  const type = NOTIFICATION_TYPES.matchCancelled;
+  await sendPushes(context, createMatchPushes(match.memberIds, { type, match, actorId }));
+  if (isSlotDeleted) {
+    await regenerateSlots(context, { complexId: match.complexId, pitchIds: [match.pitchId] });
+  }
+}

@@ -1,0 +1,65 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import { getPointsByUserId, writeLedgerEntry } from '../loyalty/loyaltyLedger.js';
+
+async function getExistingSnapshots({ db, transaction }, paths) {
+  const references = paths.map(path => db.doc(path));
+  const snapshots = references.length > 0 ? await transaction.getAll(...references) : [];
+  return snapshots.filter(snapshot => snapshot.exists);
+}
+
+function getCommunityLinkPaths(userIds) {
+  return userIds.flatMap(ownerId =>
+    userIds.filter(id => id !== ownerId).map(memberId => `communityLinks/${ownerId}_${memberId}`),
+  );
+}
+
+function revokePoints(store, { entry, previousPoints, now }) {
+  const { userId, complexId, matchId, delta } = entry.data();
+  const revokedPoints = Math.min(delta, previousPoints);
+  if (revokedPoints > 0) {
+    const reversal = { userId, complexId, matchId, reason: 'noShow', delta: -revokedPoints };
+    writeLedgerEntry(store, { ...reversal, previousPoints, now });
+  }
+}
+
+function revokeProfileCounts({ transaction }, { profile, winnerByAward }) {
+  const awardFields = Object.entries(winnerByAward ?? {})
+    .filter(([, winnerId]) => winnerId === profile.id)
+    .map(([award]) => `awardCounts.${award}`);
+  const decrements = ['playedMatchCount', ...awardFields]
+    .filter(field => profile.get(field) > 0)
+    .map(field => [field, FieldValue.increment(-1)]);
+  if (decrements.length > 0) {
+    transaction.update(profile.ref, Object.fromEntries(decrements));
+  }
+}
+
+function revokeCommunityLink({ transaction }, link) {
+  if (link.get('matchesTogether') > 1) {
+    transaction.update(link.ref, { matchesTogether: FieldValue.increment(-1) });
+  } else {
+    transaction.delete(link.ref);
+  }
+}
+
+/**
+ * Takes back what a played match credited, never below zero: points, profile counts and community
+ * links. It reads, then writes. `store` is `{ db, transaction }`.
+ */
+export async function revokeMatchCredits(store, { match, now }) {
+  const { joinedIds: userIds, complexId, winnerByAward } = match;
+  const entryPaths = userIds.map(userId => `loyaltyLedger/${match.id}_${userId}_match`);
+  const profilePaths = userIds.map(userId => `profiles/${userId}`);
+  const [pointsByUserId, entries, profiles, links] = await Promise.all([
+    getPointsByUserId(store, { userIds, complexId }),
+    getExistingSnapshots(store, entryPaths),
+    getExistingSnapshots(store, profilePaths),
+    getExistingSnapshots(store, getCommunityLinkPaths(userIds)),
+  ]);
+
+  for (const entry of entries) {
+    revokePoints(store, { entry, previousPoints: pointsByUserId[entry.get('userId')], now });
+  }
+  profiles.forEach(profile => revokeProfileCounts(store, { profile, winnerByAward }));
+  links.forEach(link => revokeCommunityLink(store, link));
+}
