@@ -1,4 +1,4 @@
-import * as logger from 'firebase-functions/logger';
+import { logger } from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { createContext } from '../core/createContext.js';
 import { getAutomaticPlayedTime, getClosingTime, REGION } from '../domain/index.js';
