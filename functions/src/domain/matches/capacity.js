@@ -1,0 +1,18 @@
+import { LIMITS } from '../common/index.js';
+
+export function getRemainingCapacity({ maxPlayers, joinedIds }) {
+  return Math.max(0, maxPlayers - joinedIds.length);
+}
+
+export function isMatchFull(match) {
+  return getRemainingCapacity(match) === 0;
+}
+
+/** The lowest value to which the organiser may set `maxPlayers`. */
+export function getMinimumCapacity({ joinedIds }) {
+  return Math.max(LIMITS.minPlayers, joinedIds.length);
+}
+
+export function getRemainingInvitationCount({ invitedIds }) {
+  return Math.max(0, LIMITS.maxOpenInvitations - invitedIds.length);
+}

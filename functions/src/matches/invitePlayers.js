@@ -1,0 +1,63 @@
+import { createCallable } from '../core/createCallable.js';
+import { assertRosterOpen, DomainError, invitePlayersSchema } from '../domain/index.js';
+import { findBlockedIds } from '../moderation/findBlockedIds.js';
+import { addInvitations } from './addInvitations.js';
+import { runMatchTransaction } from './runMatchTransaction.js';
+
+async function getRelationships({ db, transaction }, inviterId, userIds) {
+  const getDocuments = getPath => transaction.getAll(...userIds.map(id => db.doc(getPath(id))));
+  const [friendships, communityLinks, revocations, blockedIds] = await Promise.all([
+    getDocuments(userId => `friendships/${[inviterId, userId].sort().join('_')}`),
+    getDocuments(userId => `communityLinks/${inviterId}_${userId}`),
+    getDocuments(userId => `revokedAccounts/${userId}`),
+    findBlockedIds({ db, transaction }, inviterId, userIds),
+  ]);
+  return userIds.map((userId, index) => ({
+    userId,
+    isSkipped: userId === inviterId || revocations[index].exists || blockedIds.includes(userId),
+    isConnected: friendships[index].get('status') === 'accepted' || communityLinks[index].exists,
+  }));
+}
+
+/** Drops blocked and revoked accounts without an error, which would reveal a block. */
+async function getInvitableIds(scope, inviterId, userIds) {
+  const relationships = await getRelationships(scope, inviterId, userIds);
+  const candidates = relationships.filter(({ isSkipped }) => !isSkipped);
+  const unconnected = candidates.find(({ isConnected }) => !isConnected);
+  if (unconnected) {
+    throw new DomainError(
+      'permission-denied',
+      `userId ${unconnected.userId} is neither a friend nor a community member of ${inviterId}`,
+      { variant: 'not-connected' },
+    );
+  }
+  return candidates.map(({ userId }) => userId);
+}
+
+function invitePlayers(context, { matchId, userIds }) {
+  const inviterId = context.userId;
+  return runMatchTransaction(context, matchId, async (scope, { match, now }) => {
+    if (!match.joinedIds.includes(inviterId)) {
+      throw new DomainError('permission-denied', `userId ${inviterId} is not in joinedIds`);
+    }
+    assertRosterOpen(match, now);
+
+    const { removedIds, pushes } = await addInvitations(scope, {
+      match,
+      inviterId,
+      userIds: await getInvitableIds(scope, inviterId, userIds),
+      canInviteRemoved: inviterId === match.organiserId,
+      now,
+    });
+    if (removedIds.length > 0) {
+      throw new DomainError('permission-denied', `userIds ${removedIds} have status removed`, {
+        variant: 'player-removed',
+      });
+    }
+    return pushes;
+  });
+}
+
+export function createInvitePlayers(dependencies) {
+  return createCallable(dependencies, { schema: invitePlayersSchema, handler: invitePlayers });
+}
