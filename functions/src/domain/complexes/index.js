@@ -1,1 +1,10 @@
-export {};
+export * from './closures.js';
+export * from './complexSchema.js';
+export * from './coordinates.js';
+export * from './getListingFields.js';
+export * from './parsePrice.js';
+export * from './pitchSchema.js';
+export * from './regionalSettings.js';
+export * from './slotBlocking.js';
+export * from './slotTemplateSchema.js';
+export * from './weeklyHours.js';

@@ -1,0 +1,47 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import { parseRequiredSnapshot } from '../core/documents.js';
+import { blockSlotsSchema, DomainError, hasEnded } from '../domain/index.js';
+import { getAllById } from './getAllById.js';
+import { createManagerCallable, getManagedComplexes } from './managerAccess.js';
+
+function assertCanBlock(slot, now) {
+  if (slot.status === 'booked') {
+    throw new DomainError('slot-unavailable', `slot ${slot.id} has status booked`);
+  }
+  if (slot.status === 'free' && hasEnded(slot, now)) {
+    throw new DomainError('slot-started', `now (${now}) has reached endsAt (${slot.endsAt})`);
+  }
+}
+
+function writeBlock({ db, userId }, transaction, { slot, note }) {
+  // Without `closureId`, regeneration leaves the slot alone.
+  transaction.update(db.doc(`slots/${slot.id}`), {
+    status: 'blocked',
+    closureId: FieldValue.delete(),
+  });
+  const noteReference = db.doc(`slotNotes/${slot.id}`);
+  if (note) {
+    const { complexId, businessDate } = slot;
+    transaction.set(noteReference, { managerId: userId, complexId, businessDate, note });
+  } else {
+    transaction.delete(noteReference);
+  }
+}
+
+/** Blocks every slot or none. Blocking a blocked slot replaces its note. */
+async function blockSlots(context, { slotIds, note }) {
+  const { db, clock } = context;
+  await db.runTransaction(async transaction => {
+    const snapshots = await getAllById({ db, transaction }, 'slots', slotIds);
+    const slots = snapshots.map(parseRequiredSnapshot);
+    await getManagedComplexes(context, transaction, slots);
+    for (const slot of slots) {
+      assertCanBlock(slot, clock.now());
+      writeBlock(context, transaction, { slot, note });
+    }
+  });
+}
+
+export function createBlockSlots(dependencies) {
+  return createManagerCallable(dependencies, { schema: blockSlotsSchema, handler: blockSlots });
+}

@@ -1,0 +1,46 @@
+import { complexSchema } from '../domain/index.js';
+import { regenerateSlots } from '../slots/regenerateSlots.js';
+import { createManagerCallable, parseManagedComplex } from './managerAccess.js';
+import { assertNoMatches, getUpcomingMatchesQuery, updateMatches } from './upcomingMatches.js';
+
+const NEW_COMPLEX_FIELDS = { slotTemplate: null, closures: [], minPrice: null, isListed: false };
+
+async function updateComplex(db, transaction, complex, fields) {
+  const matchesQuery = getUpcomingMatchesQuery(db, 'complexId', complex.id);
+  const changedSetting = ['timezone', 'currency'].find(name => fields[name] !== complex[name]);
+  if (changedSetting) {
+    await assertNoMatches(transaction, matchesQuery, changedSetting);
+  }
+  if (fields.name !== complex.name) {
+    await updateMatches(transaction, matchesQuery, { complexName: fields.name });
+  }
+  transaction.update(db.doc(`complexes/${complex.id}`), fields);
+}
+
+/** `newComplexId` is an optional client-made id, which makes a retried creation idempotent. */
+async function saveComplex(context, { complexId, newComplexId, ...input }) {
+  const { db, userId } = context;
+  const id = complexId ?? newComplexId ?? db.collection('complexes').doc().id;
+  const reference = db.doc(`complexes/${id}`);
+  const fields = { ...input, phoneNumber: input.phoneNumber || null };
+
+  const hasTimezoneChanged = await db.runTransaction(async transaction => {
+    const snapshot = await transaction.get(reference);
+    if (!complexId && !snapshot.exists) {
+      transaction.create(reference, { id, managerId: userId, ...NEW_COMPLEX_FIELDS, ...fields });
+      return false;
+    }
+    const complex = parseManagedComplex(snapshot, userId);
+    await updateComplex(db, transaction, complex, fields);
+    return fields.timezone !== complex.timezone;
+  });
+
+  if (hasTimezoneChanged) {
+    await regenerateSlots(context, { complexId: id });
+  }
+  return { complexId: id };
+}
+
+export function createSaveComplex(dependencies) {
+  return createManagerCallable(dependencies, { schema: complexSchema, handler: saveComplex });
+}
