@@ -1,3 +1,4 @@
+import { createAccountFunctions } from './accounts/index.js';
 import { createAwardFunctions } from './awards/index.js';
 import { createBookingFunctions } from './booking/index.js';
 import { createChatFunctions } from './chat/index.js';
@@ -13,6 +14,7 @@ import { createSlotFunctions } from './slots/index.js';
 /** Returns every Cloud Function by name. `dependencies` is `{ pushGateway, clock }`. */
 export function createFunctions(dependencies) {
   return {
+    ...createAccountFunctions(dependencies),
     ...createAwardFunctions(dependencies),
     ...createBookingFunctions(dependencies),
     ...createChatFunctions(dependencies),
