@@ -1,15 +1,16 @@
 import { createCallable } from '../core/createCallable.js';
 import { assertRosterOpen, DomainError, invitePlayersSchema } from '../domain/index.js';
+import { getFriendshipReference } from '../friends/friendshipDocuments.js';
 import { findBlockedIds } from '../moderation/findBlockedIds.js';
 import { addInvitations } from './addInvitations.js';
 import { runMatchTransaction } from './runMatchTransaction.js';
 
 async function getRelationships({ db, transaction }, inviterId, userIds) {
-  const getDocuments = getPath => transaction.getAll(...userIds.map(id => db.doc(getPath(id))));
+  const getDocuments = getReference => transaction.getAll(...userIds.map(getReference));
   const [friendships, communityLinks, revocations, blockedIds] = await Promise.all([
-    getDocuments(userId => `friendships/${[inviterId, userId].sort().join('_')}`),
-    getDocuments(userId => `communityLinks/${inviterId}_${userId}`),
-    getDocuments(userId => `revokedAccounts/${userId}`),
+    getDocuments(userId => getFriendshipReference(db, inviterId, userId)),
+    getDocuments(userId => db.doc(`communityLinks/${inviterId}_${userId}`)),
+    getDocuments(userId => db.doc(`revokedAccounts/${userId}`)),
     findBlockedIds({ db, transaction }, inviterId, userIds),
   ]);
   return userIds.map((userId, index) => ({
