@@ -13,23 +13,29 @@ function assertCanBlock(slot, now) {
   }
 }
 
-function writeBlock({ db, userId }, transaction, { slot, note }) {
+function writeBlock({ db, userId }, transaction, { slot, note, isPhoneBooking }) {
   // Without `closureId`, regeneration leaves the slot alone.
   transaction.update(db.doc(`slots/${slot.id}`), {
     status: 'blocked',
     closureId: FieldValue.delete(),
   });
   const noteReference = db.doc(`slotNotes/${slot.id}`);
-  if (note) {
+  if (note || isPhoneBooking) {
     const { complexId, businessDate } = slot;
-    transaction.set(noteReference, { managerId: userId, complexId, businessDate, note });
+    transaction.set(noteReference, {
+      managerId: userId,
+      complexId,
+      businessDate,
+      note: note ?? '',
+      isPhoneBooking,
+    });
   } else {
     transaction.delete(noteReference);
   }
 }
 
 /** Blocks every slot or none. Blocking a blocked slot replaces its note. */
-async function blockSlots(context, { slotIds, note }) {
+async function blockSlots(context, { slotIds, note, isPhoneBooking = false }) {
   const { db, clock } = context;
   await db.runTransaction(async transaction => {
     const snapshots = await getAllById({ db, transaction }, 'slots', slotIds);
@@ -37,7 +43,7 @@ async function blockSlots(context, { slotIds, note }) {
     await getManagedComplexes(context, transaction, slots);
     for (const slot of slots) {
       assertCanBlock(slot, clock.now());
-      writeBlock(context, transaction, { slot, note });
+      writeBlock(context, transaction, { slot, note, isPhoneBooking });
     }
   });
 }

@@ -6,7 +6,7 @@ import { assertNoMatches, getUpcomingMatchesQuery, updateMatches } from './upcom
 const NEW_COMPLEX_FIELDS = { slotTemplate: null, closures: [], minPrice: null, isListed: false };
 
 async function updateComplex(db, transaction, complex, fields) {
-  const matchesQuery = getUpcomingMatchesQuery(db, 'complexId', complex.id);
+  const matchesQuery = getUpcomingMatchesQuery(db, complex.id);
   const changedSetting = ['timezone', 'currency'].find(name => fields[name] !== complex[name]);
   if (changedSetting) {
     await assertNoMatches(transaction, matchesQuery, changedSetting);

@@ -25,7 +25,11 @@ function assertCanAddPitch(pitches) {
 }
 
 async function applyChangeToMatches(db, transaction, { storedPitch, pitch }) {
-  const matchesQuery = getUpcomingMatchesQuery(db, 'pitchId', pitch.id);
+  const matchesQuery = getUpcomingMatchesQuery(db, pitch.complexId).where(
+    'pitchId',
+    '==',
+    pitch.id,
+  );
   if (storedPitch.active && !pitch.active) {
     await assertNoMatches(transaction, matchesQuery, 'pitch');
   }

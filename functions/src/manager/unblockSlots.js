@@ -1,5 +1,5 @@
 import { parseRequiredSnapshot, parseSnapshot } from '../core/documents.js';
-import { blockSlotsSchema } from '../domain/index.js';
+import { slotIdsSchema } from '../domain/index.js';
 import { regenerateSlots } from '../slots/regenerateSlots.js';
 import { releaseSlot } from '../slots/releaseSlot.js';
 import { getAllById } from './getAllById.js';
@@ -45,5 +45,5 @@ async function unblockSlots(context, { slotIds }) {
 }
 
 export function createUnblockSlots(dependencies) {
-  return createManagerCallable(dependencies, { schema: blockSlotsSchema, handler: unblockSlots });
+  return createManagerCallable(dependencies, { schema: slotIdsSchema, handler: unblockSlots });
 }

@@ -1,8 +1,10 @@
 import { DomainError } from '../domain/index.js';
 
-/** `field` is `complexId` or `pitchId`. */
-export function getUpcomingMatchesQuery(db, field, id) {
-  return db.collection('matches').where(field, '==', id).where('state', '==', 'upcoming');
+export function getUpcomingMatchesQuery(db, complexId) {
+  return db
+    .collection('matches')
+    .where('complexId', '==', complexId)
+    .where('state', '==', 'upcoming');
 }
 
 /** `variant` names the change that an upcoming match forbids. */

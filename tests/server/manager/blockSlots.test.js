@@ -39,6 +39,12 @@ describe('blockSlots', () => {
     });
   });
 
+  it('records a phone booking that has no note', async () => {
+    await blockSlots({ isPhoneBooking: true });
+
+    expect(await readDocument(`slotNotes/${slot.id}`)).toMatchObject({ isPhoneBooking: true });
+  });
+
   it('replaces the note of a blocked slot', async () => {
     await blockSlots({ note: 'Mr Diallo' });
     await blockSlots({ note: 'Mr Diallo, paid' });

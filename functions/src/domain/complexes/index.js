@@ -1,6 +1,7 @@
 export * from './closures.js';
 export * from './complexSchema.js';
 export * from './coordinates.js';
+export * from './dayEntries.js';
 export * from './getListingFields.js';
 export * from './parsePrice.js';
 export * from './pitchSchema.js';
