@@ -1,13 +1,13 @@
 import { parseRequiredSnapshot } from '../core/documents.js';
 import { createMatchPushes, sendPushes } from '../core/pushes.js';
-import { hasStarted, NOTIFICATION_TYPES } from '../domain/index.js';
+import { addCalendarDays, hasStarted, NOTIFICATION_TYPES } from '../domain/index.js';
 import { regenerateSlots } from '../slots/regenerateSlots.js';
 import { releaseSlot } from '../slots/releaseSlot.js';
 import { refundFreeGame } from './refundFreeGame.js';
 import { revokeMatchCredits } from './revokeMatchCredits.js';
 
 async function writeCancellation({ db, transaction }, { match, cancellationReason, now }) {
-  const store = { db, transaction };
+  const scope = { db, transaction };
   const snapshots = await transaction.getAll(
     db.doc(`bookings/${match.id}`),
     db.doc(`slots/${match.slotId}`),
@@ -18,9 +18,9 @@ async function writeCancellation({ db, transaction }, { match, cancellationReaso
   const isNoShow = hasStarted(match, now);
 
   if (match.state !== 'upcoming') {
-    await revokeMatchCredits(store, { match, now });
+    await revokeMatchCredits(scope, { match, now });
   } else if (!isNoShow && booking.pointsSpent > 0) {
-    await refundFreeGame(store, { booking, now });
+    await refundFreeGame(scope, { booking, now });
   }
   transaction.update(db.doc(`matches/${match.id}`), {
     state: 'cancelled',
@@ -28,7 +28,7 @@ async function writeCancellation({ db, transaction }, { match, cancellationReaso
     isNoShow,
   });
   transaction.update(db.doc(`bookings/${match.id}`), { status: 'cancelled' });
-  return releaseSlot(store, { slot, complex, pitch });
+  return releaseSlot(scope, { slot, complex, pitch });
 }
 
 /**
@@ -62,6 +62,10 @@ export async function applyCancellation(
   const type = NOTIFICATION_TYPES.matchCancelled;
   await sendPushes(context, createMatchPushes(match.memberIds, { type, match, actorId }));
   if (isSlotDeleted) {
-    await regenerateSlots(context, { complexId: match.complexId, pitchIds: [match.pitchId] });
+    await regenerateSlots(context, {
+      complexId: match.complexId,
+      pitchIds: [match.pitchId],
+      businessDates: [-1, 0, 1].map(dayCount => addCalendarDays(match.businessDate, dayCount)),
+    });
   }
 }

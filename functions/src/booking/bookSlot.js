@@ -1,6 +1,6 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import { createCallable } from '../core/createCallable.js';
 import { parseRequiredSnapshot } from '../core/documents.js';
-import { isTransactionAborted } from '../core/toHttpsError.js';
 import {
   assertBelowBookingLimit,
   assertPriceIsExpected,
@@ -13,30 +13,18 @@ import {
 import { getPointsByUserId, writeLedgerEntry } from '../loyalty/loyaltyLedger.js';
 import { writeBooking } from './writeBooking.js';
 
-/** Returns the slot to book, or null when the call repeats a booking that already succeeded. */
-async function findSlotToBook({ db, clock, userId }, reader, { matchId, slotId }) {
-  const [booking, slotSnapshot] = await reader.getAll(
-    db.doc(`bookings/${matchId}`),
-    db.doc(`slots/${slotId}`),
-  );
-  if (booking.exists) {
-    if (booking.get('bookedById') !== userId) {
-      throw new DomainError('permission-denied', `matchId ${matchId} was booked by another user`);
-    }
-    return null;
-  }
-  const slot = parseRequiredSnapshot(slotSnapshot);
-  assertSlotIsFree(slot, clock.now());
-  return slot;
-}
+const GRPC_FAILED_PRECONDITION = 9;
+const MAX_ATTEMPT_COUNT = 3;
 
-async function countActiveBookings({ db, transaction }, { userId, complexId }) {
-  const query = db
+async function countActiveBookings({ db, userId }, complexId) {
+  const bookings = await db
     .collection('bookings')
     .where('bookedById', '==', userId)
     .where('complexId', '==', complexId)
-    .where('status', '==', 'active');
-  return (await transaction.get(query.select())).size;
+    .where('status', '==', 'active')
+    .select()
+    .get();
+  return bookings.size;
 }
 
 async function assertFormerPlayer({ db, userId }, replayOfMatchId) {
@@ -46,14 +34,14 @@ async function assertFormerPlayer({ db, userId }, replayOfMatchId) {
   }
 }
 
-function spendFreeGame(store, { userId, complex, matchId, previousPoints, now }) {
+function spendFreeGame(scope, { userId, complex, matchId, previousPoints, now }) {
   if (!canUseFreeGame(complex, previousPoints)) {
     throw new DomainError(
       'insufficient-points',
       `points (${previousPoints}) do not pay for a free game at complexId ${complex.id}`,
     );
   }
-  writeLedgerEntry(store, {
+  writeLedgerEntry(scope, {
     userId,
     complexId: complex.id,
     matchId,
@@ -66,17 +54,27 @@ function spendFreeGame(store, { userId, complex, matchId, previousPoints, now })
 
 async function applyBooking(context, transaction, input) {
   const { db, clock, userId } = context;
-  const slot = await findSlotToBook(context, transaction, input);
-  if (!slot) {
+  // The slot is not locked, because many readers of one lock deadlock when they all write. The
+  // commit requires its `updateTime` to be unchanged instead.
+  const [slotSnapshot, [booking, profile]] = await Promise.all([
+    db.doc(`slots/${input.slotId}`).get(),
+    transaction.getAll(db.doc(`bookings/${input.matchId}`), db.doc(`profiles/${userId}`)),
+  ]);
+  if (booking.exists) {
+    if (booking.get('bookedById') !== userId) {
+      throw new DomainError('permission-denied', `matchId ${booking.id} belongs to another user`);
+    }
     return;
   }
+  const slot = parseRequiredSnapshot(slotSnapshot);
+  assertSlotIsFree(slot, clock.now());
 
-  const store = { db, transaction };
+  const scope = { db, transaction };
   const { complexId, pitchId } = slot;
   const [snapshots, activeBookingCount, pointsByUserId] = await Promise.all([
     transaction.getAll(db.doc(`complexes/${complexId}`), db.doc(`pitches/${pitchId}`)),
-    countActiveBookings(store, { userId, complexId }),
-    input.useFreeGame && getPointsByUserId(store, { userIds: [userId], complexId }),
+    countActiveBookings(context, complexId),
+    input.useFreeGame && getPointsByUserId(scope, { userIds: [userId], complexId }),
     input.replayOfMatchId && assertFormerPlayer(context, input.replayOfMatchId),
   ]);
   const [complex, pitch] = snapshots.map(parseRequiredSnapshot);
@@ -87,21 +85,31 @@ async function applyBooking(context, transaction, input) {
 
   if (input.useFreeGame) {
     const previousPoints = pointsByUserId[userId];
-    spendFreeGame(store, { userId, complex, matchId: input.matchId, previousPoints, now });
+    spendFreeGame(scope, { userId, complex, matchId: input.matchId, previousPoints, now });
   }
-  writeBooking(store, { input, userId, slot, complex, pitch, now });
+  const lastUpdateTime = slotSnapshot.updateTime;
+  transaction.update(slotSnapshot.ref, { status: 'booked' }, { lastUpdateTime });
+  // This write serialises one player's bookings, which keeps `activeBookingCount` exact.
+  transaction.update(profile.ref, { bookedMatchCount: FieldValue.increment(1) });
+  writeBooking(scope, { input, userId, slot, complex, pitch, now });
 }
 
 async function bookSlot(context, input) {
-  try {
-    await context.db.runTransaction(transaction => applyBooking(context, transaction, input));
-  } catch (error) {
-    // The loser of a race can run out of retries. Reading again tells it that the slot is taken.
-    if (!isTransactionAborted(error) || (await findSlotToBook(context, context.db, input))) {
-      throw error;
+  for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount += 1) {
+    try {
+      await context.db.runTransaction(transaction => applyBooking(context, transaction, input));
+      return { matchId: input.matchId };
+    } catch (error) {
+      // The slot changed before the commit. The next attempt reads it again and names the cause.
+      if (error.code !== GRPC_FAILED_PRECONDITION) {
+        throw error;
+      }
     }
   }
-  return { matchId: input.matchId };
+  throw new DomainError(
+    'transaction-aborted',
+    `slot ${input.slotId} changed during each of ${MAX_ATTEMPT_COUNT} attempts`,
+  );
 }
 
 export function createBookSlot(dependencies) {

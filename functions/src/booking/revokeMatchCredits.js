@@ -13,12 +13,12 @@ function getCommunityLinkPaths(userIds) {
   );
 }
 
-function revokePoints(store, { entry, previousPoints, now }) {
+function revokePoints(scope, { entry, previousPoints, now }) {
   const { userId, complexId, matchId, delta } = entry.data();
   const revokedPoints = Math.min(delta, previousPoints);
   if (revokedPoints > 0) {
     const reversal = { userId, complexId, matchId, reason: 'noShow', delta: -revokedPoints };
-    writeLedgerEntry(store, { ...reversal, previousPoints, now });
+    writeLedgerEntry(scope, { ...reversal, previousPoints, now });
   }
 }
 
@@ -44,22 +44,22 @@ function revokeCommunityLink({ transaction }, link) {
 
 /**
  * Takes back what a played match credited, never below zero: points, profile counts and community
- * links. It reads, then writes. `store` is `{ db, transaction }`.
+ * links. It reads, then writes. `scope` is `{ db, transaction }`.
  */
-export async function revokeMatchCredits(store, { match, now }) {
+export async function revokeMatchCredits(scope, { match, now }) {
   const { joinedIds: userIds, complexId, winnerByAward } = match;
   const entryPaths = userIds.map(userId => `loyaltyLedger/${match.id}_${userId}_match`);
   const profilePaths = userIds.map(userId => `profiles/${userId}`);
   const [pointsByUserId, entries, profiles, links] = await Promise.all([
-    getPointsByUserId(store, { userIds, complexId }),
-    getExistingSnapshots(store, entryPaths),
-    getExistingSnapshots(store, profilePaths),
-    getExistingSnapshots(store, getCommunityLinkPaths(userIds)),
+    getPointsByUserId(scope, { userIds, complexId }),
+    getExistingSnapshots(scope, entryPaths),
+    getExistingSnapshots(scope, profilePaths),
+    getExistingSnapshots(scope, getCommunityLinkPaths(userIds)),
   ]);
 
   for (const entry of entries) {
-    revokePoints(store, { entry, previousPoints: pointsByUserId[entry.get('userId')], now });
+    revokePoints(scope, { entry, previousPoints: pointsByUserId[entry.get('userId')], now });
   }
-  profiles.forEach(profile => revokeProfileCounts(store, { profile, winnerByAward }));
-  links.forEach(link => revokeCommunityLink(store, link));
+  profiles.forEach(profile => revokeProfileCounts(scope, { profile, winnerByAward }));
+  links.forEach(link => revokeCommunityLink(scope, link));
 }

@@ -1,4 +1,4 @@
-/** Writes the four documents of a booking: the slot, the booking, the match and its first player. */
+/** Creates the booking, its match and the organiser's participation. */
 export function writeBooking({ db, transaction }, { input, userId, slot, complex, pitch, now }) {
   const { matchId } = input;
   const usedFreeGame = Boolean(input.useFreeGame);
@@ -11,7 +11,6 @@ export function writeBooking({ db, transaction }, { input, userId, slot, complex
     usedFreeGame,
   };
 
-  transaction.update(db.doc(`slots/${slot.id}`), { status: 'booked' });
   transaction.create(db.doc(`bookings/${matchId}`), {
     ...sharedFields,
     bookedById: userId,
