@@ -4,6 +4,7 @@ export * from './fields.js';
 export * from './limits.js';
 export * from './money.js';
 export * from './notificationTypes.js';
+export * from './profileSchemas.js';
 export * from './region.js';
 export * from './text.js';
 export * from './time.js';
