@@ -28,20 +28,39 @@ function querySlotsNearDate(db, pitchId, businessDate) {
   return querySlotsFrom(db, pitchId, rangeStart).where('startsAt', '<', rangeEnd);
 }
 
+function listChangedSlotIds(input) {
+  const { slotsToWrite, slotsToDelete } = getSlotChanges(input);
+  return [...slotsToWrite, ...slotsToDelete].map(({ id }) => id);
+}
+
+/**
+ * Returns the slots near the date, and locks only those that will change. That is enough: while
+ * the complex and pitch are locked, any other writer adds only slots of the same plan.
+ */
+async function readSlotsToRegenerate({ db, transaction }, plan) {
+  const query = querySlotsNearDate(db, plan.pitch.id, plan.businessDate);
+  const storedSlots = (await query.get()).docs.map(parseSnapshot);
+  const changedIds = listChangedSlotIds({ ...plan, storedSlots });
+  if (changedIds.length === 0) {
+    return storedSlots;
+  }
+  const lockedSlots = await transaction.getAll(...changedIds.map(id => db.doc(`slots/${id}`)));
+  return [
+    ...storedSlots.filter(({ id }) => !changedIds.includes(id)),
+    ...lockedSlots.filter(snapshot => snapshot.exists).map(parseSnapshot),
+  ];
+}
+
 function regenerateDate({ db, clock }, { complexId, pitchId, businessDate }) {
   return db.runTransaction(async transaction => {
-    const [complex, pitch] = await transaction.getAll(
+    const snapshots = await transaction.getAll(
       db.doc(`complexes/${complexId}`),
       db.doc(`pitches/${pitchId}`),
     );
-    const slots = await transaction.get(querySlotsNearDate(db, pitchId, businessDate));
-    const { slotsToWrite, slotsToDelete } = getSlotChanges({
-      complex: parseRequiredSnapshot(complex),
-      pitch: parseRequiredSnapshot(pitch),
-      businessDate,
-      storedSlots: slots.docs.map(parseSnapshot),
-      now: clock.now(),
-    });
+    const [complex, pitch] = snapshots.map(parseRequiredSnapshot);
+    const plan = { complex, pitch, businessDate, now: clock.now() };
+    const storedSlots = await readSlotsToRegenerate({ db, transaction }, plan);
+    const { slotsToWrite, slotsToDelete } = getSlotChanges({ ...plan, storedSlots });
     slotsToDelete.forEach(slot => transaction.delete(db.doc(`slots/${slot.id}`)));
     slotsToWrite.forEach(slot => writePlannedSlot({ db, transaction }, slot));
   });
@@ -56,10 +75,19 @@ async function findOutdatedDates({ db, clock }, { complex, pitch }) {
     ...getGeneratedDates(complex, now),
     ...storedSlots.map(slot => slot.businessDate),
   ]);
-  return [...businessDates].filter(businessDate => {
-    const changes = getSlotChanges({ complex, pitch, businessDate, storedSlots, now });
-    return changes.slotsToWrite.length > 0 || changes.slotsToDelete.length > 0;
-  });
+  return [...businessDates].filter(
+    businessDate =>
+      listChangedSlotIds({ complex, pitch, businessDate, storedSlots, now }).length > 0,
+  );
+}
+
+async function regeneratePitch(context, { complex, pitch, businessDates }) {
+  const outdatedDates = await findOutdatedDates(context, { complex, pitch });
+  const selectedDates = outdatedDates.filter(date => businessDates?.includes(date) ?? true);
+  // Neighbouring dates can change the same slot, so parallel transactions would contend.
+  for (const businessDate of selectedDates) {
+    await regenerateDate(context, { complexId: complex.id, pitchId: pitch.id, businessDate });
+  }
 }
 
 /**
@@ -73,15 +101,10 @@ export async function regenerateSlots(context, { complexId, pitchIds, businessDa
     db.collection('pitches').where('complexId', '==', complexId).get(),
   ]);
   const complex = parseRequiredSnapshot(complexSnapshot);
-  const pitches = pitchSnapshots.docs.map(parseSnapshot);
-
-  for (const pitch of pitches.filter(({ id }) => pitchIds?.includes(id) ?? true)) {
-    const outdatedDates = await findOutdatedDates(context, { complex, pitch });
-    // Neighbouring dates read each other's slots, so parallel transactions would contend.
-    for (const businessDate of outdatedDates.filter(
-      date => businessDates?.includes(date) ?? true,
-    )) {
-      await regenerateDate(context, { complexId, pitchId: pitch.id, businessDate });
-    }
-  }
+  const pitches = pitchSnapshots.docs
+    .map(parseSnapshot)
+    .filter(({ id }) => pitchIds?.includes(id) ?? true);
+  await Promise.all(
+    pitches.map(pitch => regeneratePitch(context, { complex, pitch, businessDates })),
+  );
 }

@@ -1,4 +1,4 @@
-import { getFirestore } from 'firebase-admin/firestore';
+import { getFirestore, Transaction } from 'firebase-admin/firestore';
 import { seedComplex, seedPitch } from '../../../dev/factories/index.js';
 import { createContext } from '../../../functions/src/core/createContext.js';
 import { formatTime } from '../../../functions/src/domain/index.js';
@@ -54,6 +54,8 @@ beforeEach(async () => {
   await regenerate();
 });
 
+afterEach(() => jest.restoreAllMocks());
+
 it('writes each slot under {pitchId}_{startMs}_{endMs}', async () => {
   const [startsAt, endsAt] = ['2027-02-05T17:00Z', '2027-02-05T18:00Z'].map(Date.parse);
   expect((await readSlots())[0]).toEqual({
@@ -72,7 +74,6 @@ it('opens no transaction when nothing changed', async () => {
   const runTransaction = jest.spyOn(getFirestore(), 'runTransaction');
   await regenerate();
   expect(runTransaction).not.toHaveBeenCalled();
-  runTransaction.mockRestore();
 });
 
 it('changes the price of free slots only', async () => {
@@ -87,6 +88,20 @@ it('generates nothing over a booked slot when the hours change', async () => {
   await setSlotStatus(1, 'booked');
   await changeComplex({ slotTemplate: createTemplate('17:30', '21:30') });
   expect(await describeSlots()).toEqual(['17:30 free 80', '19:00 booked 80', '20:30 free 80']);
+});
+
+it('keeps a slot that is booked between the query and the lock', async () => {
+  const [slot] = await readSlots();
+  const { getAll } = Transaction.prototype;
+  const spy = jest.spyOn(Transaction.prototype, 'getAll');
+  spy.mockImplementation(async function bookBeforeLock(...references) {
+    if (references.some(({ id }) => id === slot.id)) {
+      await updateDocument(`slots/${slot.id}`, { status: 'booked' });
+    }
+    return getAll.apply(this, references);
+  });
+  await changeComplex({ slotTemplate: createTemplate('18:30', '20:30') });
+  expect(await describeSlots()).toEqual(['18:00 booked 80', '19:30 free 80']);
 });
 
 it('leaves started slots as they are', async () => {

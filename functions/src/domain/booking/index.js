@@ -1,10 +1,12 @@
 export * from './bookingRules.js';
 export * from './cancellation.js';
 export {
+  findOpeningInterval,
   generateSlotTimes,
   getBookableDates,
   getCurrentBusinessDate,
   getGeneratedDates,
+  getIsoWeekday,
 } from './openingHours.js';
 export * from './replay.js';
 export * from './schemas.js';

@@ -30,6 +30,12 @@ function findOpeningHours({ slotTemplate, timezone }, businessDate) {
   return { ...hours, businessDate, timezone, slotDurationMinutes };
 }
 
+/** Returns `{ openingTime, closingTime }` for one date, or null when the complex does not open. */
+export function findOpeningInterval(complex, businessDate) {
+  const hours = findOpeningHours(complex, businessDate);
+  return hours && getOpeningInterval(hours);
+}
+
 /** Slots follow each other in elapsed minutes, and an incomplete last slot is dropped. */
 export function generateSlotTimes({ slotDurationMinutes, ...hours }) {
   const { openingTime, closingTime } = getOpeningInterval(hours);
@@ -48,18 +54,17 @@ export function getTemplateSlotTimes(complex, businessDate) {
     return [];
   }
   // A closing time that a clock change skips can move past the next day's opening time.
-  const nextHours = findOpeningHours(complex, addCalendarDays(businessDate, 1));
-  const nextOpeningTime = nextHours ? getOpeningInterval(nextHours).openingTime : Infinity;
+  const nextInterval = findOpeningInterval(complex, addCalendarDays(businessDate, 1));
+  const nextOpeningTime = nextInterval?.openingTime ?? Infinity;
   return generateSlotTimes(hours).filter(({ endsAt }) => endsAt <= nextOpeningTime);
 }
 
 /** A day that closes after midnight stays the current business date until it closes. */
 export function getCurrentBusinessDate(complex, now) {
   const calendarDate = getCalendarDate(now, complex.timezone);
-  const previousHours = findOpeningHours(complex, addCalendarDays(calendarDate, -1));
-  return previousHours && now < getOpeningInterval(previousHours).closingTime
-    ? previousHours.businessDate
-    : calendarDate;
+  const previousDate = addCalendarDays(calendarDate, -1);
+  const previousInterval = findOpeningInterval(complex, previousDate);
+  return previousInterval && now < previousInterval.closingTime ? previousDate : calendarDate;
 }
 
 function listBusinessDates(complex, now, dateCount) {

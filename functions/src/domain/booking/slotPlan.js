@@ -17,13 +17,9 @@ function getSlotPrice({ complex, pitch, businessDate, startsAt }) {
   return isPeak ? rule.price : pitch.pricePerSlot;
 }
 
-function findClosure({ complex, pitch, businessDate }) {
-  return complex.closures?.find(
-    ({ startDate, endDate, pitchIds }) =>
-      startDate <= businessDate &&
-      businessDate <= endDate &&
-      (pitchIds.length === 0 || pitchIds.includes(pitch.id)),
-  );
+export function isCoveredByClosure({ startDate, endDate, pitchIds }, { pitchId, businessDate }) {
+  const coversPitch = pitchIds.length === 0 || pitchIds.includes(pitchId);
+  return coversPitch && startDate <= businessDate && businessDate <= endDate;
 }
 
 /**
@@ -34,7 +30,9 @@ export function getPlannedSlots({ complex, pitch, businessDate }) {
   if (!pitch.active) {
     return [];
   }
-  const closure = findClosure({ complex, pitch, businessDate });
+  const closure = complex.closures?.find(entry =>
+    isCoveredByClosure(entry, { pitchId: pitch.id, businessDate }),
+  );
   return getTemplateSlotTimes(complex, businessDate).map(({ startsAt, endsAt }) => ({
     id: `${pitch.id}_${startsAt}_${endsAt}`,
     complexId: complex.id,
