@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">FiveSide</string>
+    <string name="app_name">Five Side</string>
 </resources>
