@@ -1,7 +1,10 @@
 export const PROJECT_ID = 'demo-fiveside';
-export const HOST = '127.0.0.1';
+export const FIREBASE_OPTIONS = { projectId: PROJECT_ID, apiKey: 'demo-api-key' };
 
-const DEFAULT_PORTS = {
+/** `DEV_HOST` serves on another address of this computer, for a phone on the same network. */
+export const HOST = process.env.DEV_HOST ?? '127.0.0.1';
+
+export const DEFAULT_PORTS = {
   auth: 9099,
   firestore: 8080,
   firestoreWebSocket: 9150,

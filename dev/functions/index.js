@@ -5,9 +5,15 @@ import * as functions from '../../functions/src/index.js';
 
 export * from '../../functions/src/index.js';
 
-/** Runs the scheduled jobs, which the emulator ignores. */
-export const runScheduledJobs = onRequest({ region: REGION, cors: true }, async (_, response) => {
-  await functions.updateMatchStates.run({});
-  await functions.generateSlots.run({});
-  response.sendStatus(204);
-});
+const JOB_NAMES = ['updateMatchStates', 'generateSlots'];
+
+/** Runs the scheduled jobs, which the emulator ignores: all of them, or the one named by `?job=`. */
+export const runScheduledJobs = onRequest(
+  { region: REGION, timeoutSeconds: 300 },
+  async ({ query }, response) => {
+    for (const name of JOB_NAMES.filter(jobName => !query.job || jobName === query.job)) {
+      await functions[name].run({});
+    }
+    response.sendStatus(204);
+  },
+);
