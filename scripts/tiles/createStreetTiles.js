@@ -1,3 +1,4 @@
+import { normalizeTypedText } from '../../functions/src/domain/index.js';
 import {
   getTileAt,
   getTileKey,
@@ -41,7 +42,10 @@ export function createStreetTiles(osmFeatures, positions) {
   const features = osmFeatures.filter(getStreetLayer).map(feature => ({
     type: 'Feature',
     geometry: feature.geometry,
-    properties: { layer: getStreetLayer(feature), name: feature.properties.name },
+    properties: {
+      layer: getStreetLayer(feature),
+      name: normalizeTypedText(String(feature.properties.name ?? '')),
+    },
   }));
   const tileKeys = new Set(
     positions.flatMap(position => getViewportTiles(position, STREET_ZOOM)).map(getTileKey),
