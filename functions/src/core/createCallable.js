@@ -1,8 +1,8 @@
 import { HttpsError, onCall } from 'firebase-functions/https';
 import { ValidationError } from 'yup';
-import { createInvalidInputError, DomainError, REGION } from '../domain/index.js';
+import { createInvalidInputError, REGION } from '../domain/index.js';
+import { getActiveProfile } from './activeProfile.js';
 import { createContext } from './createContext.js';
-import { parseSnapshot } from './documents.js';
 import { toHttpsError } from './toHttpsError.js';
 
 function parseInput(schema, data) {
@@ -17,27 +17,10 @@ function parseInput(schema, data) {
   }
 }
 
-// An ID token outlives its account by up to an hour, so `revokedAccounts` is checked on each call.
-async function getActiveProfile(db, userId) {
-  const [profile, revocation] = await db.getAll(
-    db.doc(`profiles/${userId}`),
-    db.doc(`revokedAccounts/${userId}`),
-  );
-  if (revocation.exists) {
-    throw new DomainError('permission-denied', `account ${userId} is revoked`, {
-      variant: 'account-revoked',
-    });
-  }
-  if (!profile.exists) {
-    throw new DomainError('permission-denied', `account ${userId} has no profile`);
-  }
-  return parseSnapshot(profile);
-}
-
 /**
  * Builds a callable that checks sign-in, `schema` and the caller's profile, then runs
  * `handler({ db, pushGateway, clock, userId, profile }, input)`.
- * With `requiresProfile: false`, `profile` is null and the handler checks revocation itself.
+ * With `requiresProfile: false`, `profile` is null and the handler checks the account itself.
  */
 export function createCallable(dependencies, { schema, handler, requiresProfile = true, options }) {
   return onCall({ region: REGION, ...options }, async request => {

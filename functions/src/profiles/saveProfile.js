@@ -1,5 +1,6 @@
+import { assertNotRevoked, getAccountReferences } from '../core/activeProfile.js';
 import { getFunctionUrl } from '../core/getFunctionUrl.js';
-import { DomainError, getSearchTokens } from '../domain/index.js';
+import { getSearchTokens } from '../domain/index.js';
 
 function getNewProfileFields(userId, now) {
   return {
@@ -28,15 +29,8 @@ async function replacePhoto({ db, transaction }, userId, photoBase64) {
 export async function saveProfile({ db, clock, userId }, { displayName, photoBase64 }) {
   const reference = db.doc(`profiles/${userId}`);
   await db.runTransaction(async transaction => {
-    const [profile, revocation] = await transaction.getAll(
-      reference,
-      db.doc(`revokedAccounts/${userId}`),
-    );
-    if (revocation.exists) {
-      throw new DomainError('permission-denied', `account ${userId} is revoked`, {
-        variant: 'account-revoked',
-      });
-    }
+    const [profile, revocation] = await transaction.getAll(...getAccountReferences(db, userId));
+    assertNotRevoked(revocation);
     const fields = { displayName, searchTokens: getSearchTokens(displayName) };
     if (photoBase64 !== undefined) {
       fields.photoUrl = await replacePhoto({ db, transaction }, userId, photoBase64);

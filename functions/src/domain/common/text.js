@@ -40,3 +40,12 @@ export function getSearchTokens(text) {
   });
   return [...new Set(prefixes)];
 }
+
+/** Returns the first letters of the first and last words. */
+export function getInitials(displayName) {
+  const letters = displayName
+    .split(' ')
+    .filter(Boolean)
+    .map(word => [...word][0].toUpperCase());
+  return letters.length > 1 ? letters[0] + letters.at(-1) : letters.join('');
+}

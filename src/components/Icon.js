@@ -1,0 +1,10 @@
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
+import { useTheme } from '../theme';
+
+/** A decorative icon: the control or text beside it carries the label. `color` is a theme colour's name. */
+export function Icon({ name, size = 20, color = 'text', style }) {
+  const { colors } = useTheme();
+  return (
+    <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[color]} style={style} />
+  );
+}

@@ -1,0 +1,72 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../theme';
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { Column, Row } from './layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/**
+ * A title and subtitle after `icon` or `leading`. `trailing` is decoration inside the pressable
+ * area; `action` is a separate control beside it. Other props go to the `Touchable`.
+ */
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading = icon ? <IconTile icon={icon} tone={tone} /> : null,
+  trailing,
+  action,
+  hasChevron = false,
+  titleColor,
+  onPress,
+  style,
+  ...touchableProps
+}) {
+  const content = (
+    <>
+      {leading}
+      <Column isFlexible>
+        <Text variant="rowTitle" color={titleColor}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="textMuted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {trailing}
+      {hasChevron ? <Icon name="chevron-right" size={22} color="textMuted" /> : null}
+    </>
+  );
+  return (
+    <Row gap="sm" style={style}>
+      {onPress ? (
+        <Touchable
+          label={title}
+          accessibilityHint={subtitle || undefined}
+          onPress={() => onPress()}
+          style={styles.content}
+          {...touchableProps}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: 6,
+  },
+});

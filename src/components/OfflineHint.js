@@ -1,0 +1,11 @@
+import { useIsOffline } from '../store/connectivitySlice';
+import { Text } from './Text';
+
+/** Says why an action is disabled: "You're offline. Reconnect to <action>." Renders nothing online. */
+export function OfflineHint({ action, style }) {
+  return useIsOffline() ? (
+    <Text variant="caption" color="warning" align="center" style={style}>
+      {`You're offline. Reconnect to ${action}.`}
+    </Text>
+  ) : null;
+}

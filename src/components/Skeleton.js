@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+import { RADII, SIZES, SPACING, useTheme } from '../theme';
+import { Column, Row } from './layout';
+
+/** A grey block in the shape of content that is loading. */
+export function Skeleton({ width, height, radius = RADII.card, style }) {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[{ width, height, borderRadius: radius, backgroundColor: colors.surfaceInset }, style]}
+    />
+  );
+}
+
+export function SkeletonRow() {
+  return (
+    <Row style={styles.row}>
+      <Skeleton width={SIZES.avatar} height={SIZES.avatar} />
+      <Column gap="sm" isFlexible>
+        <Skeleton width="55%" height={14} />
+        <Skeleton width="35%" height={10} />
+      </Column>
+    </Row>
+  );
+}
+
+/** `count` person rows or, with `cardHeight`, cards. */
+export function SkeletonList({ count = 5, cardHeight }) {
+  return (
+    <Column gap={cardHeight ? 'md' : undefined}>
+      {Array.from({ length: count }, (_, index) =>
+        cardHeight ? <Skeleton key={index} height={cardHeight} /> : <SkeletonRow key={index} />,
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: SPACING.sm - 2 } });
