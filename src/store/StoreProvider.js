@@ -1,0 +1,25 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { Provider } from 'react-redux';
+import { PersistGate } from 'redux-persist/integration/react';
+import { createStore } from './createStore';
+
+/** Renders `children` once the persisted state is loaded. */
+export function StoreProvider({ storage, children }) {
+  const [{ store, persistor }] = useState(() => createStore(storage));
+
+  // The system may end the process in the background, before a throttled write is due.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', persistor.flush);
+    return () => {
+      subscription.remove();
+      persistor.flush();
+    };
+  }, [persistor]);
+
+  return (
+    <Provider store={store}>
+      <PersistGate persistor={persistor}>{children}</PersistGate>
+    </Provider>
+  );
+}
