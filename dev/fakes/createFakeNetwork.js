@@ -1,0 +1,15 @@
+import { createEventSource } from './createEventSource.js';
+
+export function createFakeNetwork({ isConnected = true } = {}) {
+  const changes = createEventSource();
+  return {
+    subscribe(listener) {
+      listener(isConnected);
+      return changes.subscribe(listener);
+    },
+    setConnected(value) {
+      isConnected = value;
+      changes.emit(value);
+    },
+  };
+}

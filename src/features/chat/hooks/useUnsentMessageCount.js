@@ -1,0 +1,3 @@
+export function useUnsentMessageCount() {
+  return 0;
+}

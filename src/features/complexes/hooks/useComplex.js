@@ -1,0 +1,5 @@
+import { useLiveDocument } from '../../../store/useLiveQuery';
+
+export function useComplex(complexId) {
+  return useLiveDocument(complexId && `complexes/${complexId}`);
+}

@@ -1,0 +1,3 @@
+export function ComplexListScreen() {
+  return null;
+}

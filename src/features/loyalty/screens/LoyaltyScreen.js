@@ -1,0 +1,3 @@
+export function LoyaltyScreen() {
+  return null;
+}

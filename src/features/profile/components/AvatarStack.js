@@ -1,0 +1,22 @@
+import { View } from 'react-native';
+import { createStylesHook, RADII, SIZES } from '../../../theme';
+import { PlayerAvatar } from './PlayerAvatar';
+
+/** The first `maxCount` players' avatars, overlapping. */
+export function AvatarStack({ userIds, maxCount = 4, style }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.stack, style]}>
+      {userIds.slice(0, maxCount).map(userId => (
+        <View key={userId} style={styles.ring}>
+          <PlayerAvatar userId={userId} size={SIZES.avatarSmall - 2} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  stack: { flexDirection: 'row', paddingRight: 10 },
+  ring: { marginRight: -10, padding: 2, borderRadius: RADII.pill, backgroundColor: colors.surface },
+}));

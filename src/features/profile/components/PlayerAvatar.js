@@ -1,0 +1,15 @@
+import { Avatar } from '../../../components';
+import { useProfile } from '../hooks/useProfiles';
+
+export function PlayerAvatar({ userId, size, style }) {
+  const { displayName, photoUrl, isDeleted, isLoading } = useProfile(userId);
+  return (
+    <Avatar
+      userId={userId}
+      displayName={isDeleted || isLoading ? undefined : displayName}
+      photoUrl={photoUrl}
+      size={size}
+      style={style}
+    />
+  );
+}

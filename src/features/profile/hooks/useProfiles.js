@@ -1,0 +1,43 @@
+import { useContext, useEffect, useMemo } from 'react';
+import { shallowEqual, useSelector } from 'react-redux';
+import { useIsOffline } from '../../../store/connectivitySlice';
+import { useUserId } from '../../auth/hooks/useUserId';
+import { ProfileLoaderContext } from '../createProfileLoader';
+
+function resolveProfile(id, cachedProfile) {
+  if (cachedProfile === null) {
+    return { id, displayName: 'Deleted player', photoUrl: null, isDeleted: true };
+  }
+  return cachedProfile ?? { id, displayName: 'Player', photoUrl: null, isLoading: true };
+}
+
+/**
+ * Returns `{ id, displayName, photoUrl, isDeleted?, isLoading? }` for each id, in order, from the
+ * shared cache. The result keeps its identity while `userIds` and those profiles do.
+ */
+export function useProfiles(userIds) {
+  const { requestProfiles } = useContext(ProfileLoaderContext);
+  const ownId = useUserId();
+  const isOffline = useIsOffline();
+  const cachedProfiles = useSelector(
+    state => userIds.map(id => state.profiles.byId[id]),
+    shallowEqual,
+  );
+
+  useEffect(() => {
+    if (!isOffline) {
+      // The player's own profile has a listener.
+      requestProfiles(userIds.filter(id => id !== ownId));
+    }
+  }, [requestProfiles, userIds, ownId, isOffline]);
+
+  return useMemo(
+    () => userIds.map((id, index) => resolveProfile(id, cachedProfiles[index])),
+    [userIds, cachedProfiles],
+  );
+}
+
+/** Returns undefined when `userId` is null. */
+export function useProfile(userId) {
+  return useProfiles(useMemo(() => (userId ? [userId] : []), [userId]))[0];
+}

@@ -1,0 +1,3 @@
+import { EditProfileScreen } from './screens/EditProfileScreen';
+
+export const profileRoutes = { EditProfile: EditProfileScreen };
