@@ -1,4 +1,4 @@
-import { getReplayStartTime } from '../index.js';
+import { findReplaySlot, getReplayStartTime, getReplayTarget } from '../index.js';
 
 it.each([
   ['the following week', '2027-02-02T19:00Z', '2027-02-02T21:00Z', '2027-02-09T19:00Z'],
@@ -18,4 +18,30 @@ it.each([
     now: Date.parse(now),
   });
   expect(replayStartTime).toBe(Date.parse(expected));
+});
+
+it('keeps a Replay after midnight under the opening day', () => {
+  const match = {
+    startsAt: Date.parse('2027-02-06T00:30+01:00'),
+    businessDate: '2027-02-05',
+    timezone: 'Europe/Paris',
+  };
+  expect(getReplayTarget(match, Date.parse('2027-02-15'))).toEqual({
+    startsAt: Date.parse('2027-02-20T00:30+01:00'),
+    businessDate: '2027-02-19',
+  });
+});
+
+it.each([
+  [['free', 'free'], 'samePitch'],
+  [['free', 'booked'], 'otherPitch'],
+  [['blocked', 'booked'], undefined],
+])('findReplaySlot with statuses %j chooses %s', ([otherStatus, sameStatus], expectedPitchId) => {
+  const slots = [
+    { pitchId: 'samePitch', startsAt: 1, status: 'free' },
+    { pitchId: 'otherPitch', startsAt: 2, status: otherStatus },
+    { pitchId: 'samePitch', startsAt: 2, status: sameStatus },
+  ];
+  const slot = findReplaySlot(slots, { startsAt: 2, pitchId: 'samePitch' });
+  expect(slot?.pitchId).toBe(expectedPitchId);
 });
