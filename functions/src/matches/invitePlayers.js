@@ -1,5 +1,10 @@
 import { createCallable } from '../core/createCallable.js';
-import { assertRosterOpen, DomainError, invitePlayersSchema } from '../domain/index.js';
+import {
+  assertIsJoined,
+  assertRosterOpen,
+  DomainError,
+  invitePlayersSchema,
+} from '../domain/index.js';
 import { getFriendshipReference } from '../friends/friendshipDocuments.js';
 import { findBlockedIds } from '../moderation/findBlockedIds.js';
 import { addInvitations } from './addInvitations.js';
@@ -38,9 +43,7 @@ async function getInvitableIds(scope, inviterId, userIds) {
 function invitePlayers(context, { matchId, userIds }) {
   const inviterId = context.userId;
   return runMatchTransaction(context, matchId, async (scope, { match, now }) => {
-    if (!match.joinedIds.includes(inviterId)) {
-      throw new DomainError('permission-denied', `userId ${inviterId} is not in joinedIds`);
-    }
+    assertIsJoined(match, inviterId);
     assertRosterOpen(match, now);
 
     const { removedIds, pushes } = await addInvitations(scope, {

@@ -1,4 +1,4 @@
-import { LIMITS } from '../common/index.js';
+import { formatCount, LIMITS } from '../common/index.js';
 
 export function getRemainingCapacity({ maxPlayers, joinedIds }) {
   return Math.max(0, maxPlayers - joinedIds.length);
@@ -15,4 +15,9 @@ export function getMinimumCapacity({ joinedIds }) {
 
 export function getRemainingInvitationCount({ invitedIds }) {
   return Math.max(0, LIMITS.maxOpenInvitations - invitedIds.length);
+}
+
+/** Returns "3 places left", "1 place left" or "Match full". */
+export function formatPlacesLeft(remainingCapacity) {
+  return remainingCapacity === 0 ? 'Match full' : `${formatCount(remainingCapacity, 'place')} left`;
 }

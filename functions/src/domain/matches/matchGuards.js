@@ -10,6 +10,12 @@ export function assertIsOrganiser(match, userId) {
   }
 }
 
+export function assertIsJoined(match, userId) {
+  if (!match.joinedIds.includes(userId)) {
+    throw new DomainError('permission-denied', `userId ${userId} is not in joinedIds`);
+  }
+}
+
 /** A waitlisted player still holds their invitation. */
 export function assertIsInvited(match, userId) {
   const status = getRosterStatus(match, userId);
