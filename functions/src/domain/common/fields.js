@@ -22,7 +22,9 @@ export function createIdListField(maxCount) {
 /** Single-line text. White space is normalised before the length check; other types are not cast. */
 export function createTextField(maxLength) {
   return string()
-    .transform((_, input) => (typeof input === 'string' ? normalizeTypedText(input) : input))
+    .when('.', ([input], schema) =>
+      typeof input === 'string' ? schema.transform(normalizeTypedText) : schema.strict(),
+    )
     .typeError('Enter some text.')
     .max(maxLength, `Use ${maxLength} characters or fewer.`);
 }
