@@ -1,11 +1,8 @@
 import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
 import { terminate } from 'firebase/firestore';
-import {
-  connectEmulators,
-  EMULATOR_FIREBASE_OPTIONS,
-} from '../../dev/emulators/connectEmulators.js';
-import { getPorts, HOST } from '../../dev/emulators/settings.js';
+import { connectEmulators } from '../../dev/emulators/connectEmulators.js';
+import { FIREBASE_OPTIONS, getPorts, HOST } from '../../dev/emulators/settings.js';
 import { createId } from '../../dev/factories/index.js';
 import { createFakeIdToken } from '../../dev/fakes/createFakeIdToken.js';
 import { signInWithGoogleToken } from '../../src/features/auth/authApi.js';
@@ -14,7 +11,7 @@ import { createFirebaseClient } from '../../src/services/createFirebaseClient.js
 /** Returns a Firebase client on the emulators, signed in as `user` unless that is null. */
 export async function createTestClient(user, { ports = getPorts() } = {}) {
   const firebase = createFirebaseClient({
-    options: EMULATOR_FIREBASE_OPTIONS,
+    options: FIREBASE_OPTIONS,
     persistence: inMemoryPersistence,
     name: createId(),
   });
