@@ -1,0 +1,114 @@
+import { render, screen } from '@testing-library/react-native';
+import fc from 'fast-check';
+import { SAMPLE_COMPLEXES } from '../../../dev/seed/sampleComplexes.js';
+import { StaticMap } from './components/StaticMap';
+import { getMapScene } from './getMapScene';
+import { MAP_STYLE_BY_KIND } from './mapStyles';
+import { getViewportTiles, STREET_ZOOM, TILE_SIZE, VIEWPORT } from './tileGrid';
+
+const STREET_COMPLEXES = SAMPLE_COMPLEXES.filter(({ city }) => city === 'Montevideo');
+const [ARENA] = STREET_COMPLEXES;
+const LYON = { lat: 45.7406, lng: 4.8157 };
+
+function getByteSize(value) {
+  return new TextEncoder().encode(JSON.stringify(value)).length;
+}
+
+describe('StaticMap', () => {
+  it('credits OpenStreetMap on a street map', () => {
+    render(<StaticMap lat={ARENA.lat} lng={ARENA.lng} city="Montevideo" height={200} />);
+    expect(screen.getByText('© OpenStreetMap contributors')).toBeOnTheScreen();
+  });
+
+  it('labels the overview with the city and credits its sources', () => {
+    render(<StaticMap {...LYON} city="Lyon" height={200} />);
+    expect(screen.getByText('Lyon')).toBeOnTheScreen();
+    expect(screen.getByText('Natural Earth · GeoNames')).toBeOnTheScreen();
+  });
+});
+
+describe('getMapScene', () => {
+  it('loads each tile file only when a map needs it', () => {
+    jest.isolateModules(() => {
+      const isolatedModule = require('./getMapScene');
+      const getLoadedFiles = () =>
+        ['streets', 'overview'].filter(
+          name => require.resolve(`../../assets/map/${name}.json`) in require.cache,
+        );
+      expect(getLoadedFiles()).toEqual([]);
+      isolatedModule.getMapScene(ARENA);
+      expect(getLoadedFiles()).toEqual(['streets']);
+    });
+  });
+
+  it.each(STREET_COMPLEXES)('shows the streets around $name in under 60 kB', complex => {
+    const { kind, tiles } = getMapScene(complex);
+    expect(kind).toBe('street');
+    expect(getByteSize(tiles)).toBeLessThan(60_000);
+  });
+
+  it('keeps the overview under 900 kB', () => {
+    expect(getByteSize(require('../../assets/map/overview.json'))).toBeLessThan(900_000);
+  });
+
+  it('shows the overview when street tiles cover only part of the viewport', () => {
+    expect(getMapScene({ lat: ARENA.lat + 0.008, lng: ARENA.lng }).kind).toBe('overview');
+  });
+
+  it('shows the same land on both sides of the antimeridian', () => {
+    const { tiles } = getMapScene({ lat: 67, lng: 180 });
+    expect(tiles.filter(tile => tile.paths.land).map(tile => tile.key)).toEqual([
+      '15/3',
+      '0/3',
+      '15/4',
+      '0/4',
+    ]);
+    expect(getMapScene({ lat: 67, lng: -180 }).tiles).toEqual(tiles);
+  });
+
+  it.each([90, -90])('shows the edge of the overview at latitude %d', lat => {
+    const { tiles } = getMapScene({ lat, lng: 10 });
+    expect(tiles).toEqual([expect.anything(), expect.anything()]);
+  });
+
+  it('leaves out the label that the marker covers', () => {
+    const getNames = position => getMapScene(position).labels.map(label => label.text);
+    expect(getNames(LYON)).toContain('Paris');
+    expect(getNames({ lat: 48.8566, lng: 2.3522 })).not.toContain('Paris');
+  });
+
+  it.each([
+    ['street', 'streets'],
+    ['overview', 'overview'],
+  ])('has a %s style for every bundled layer', (kind, fileName) => {
+    const tiles = Object.values(require(`../../assets/map/${fileName}.json`));
+    const layerNames = [...new Set(tiles.flatMap(tile => Object.keys(tile.paths)))];
+    const styledNames = MAP_STYLE_BY_KIND[kind].layers.map(layer => layer.name);
+    expect(styledNames).toEqual(expect.arrayContaining(layerNames));
+  });
+});
+
+describe('getViewportTiles', () => {
+  it('covers the viewport with at most four tiles at any position', () => {
+    const positions = fc.record({
+      lat: fc.double({ min: -80, max: 80, noNaN: true }),
+      lng: fc.double({ min: -180, max: 180, noNaN: true }),
+    });
+    const property = fc.property(positions, position => {
+      const tiles = getViewportTiles(position, STREET_ZOOM);
+      const [first, last] = [tiles[0], tiles.at(-1)];
+      expect(tiles.length).toBeLessThanOrEqual(4);
+      expect(first.left).toBeLessThanOrEqual(-VIEWPORT.width / 2);
+      expect(first.top).toBeLessThanOrEqual(-VIEWPORT.height / 2);
+      expect(last.left + TILE_SIZE).toBeGreaterThanOrEqual(VIEWPORT.width / 2);
+      expect(last.top + TILE_SIZE).toBeGreaterThanOrEqual(VIEWPORT.height / 2);
+    });
+    fc.assert(property, { seed: 1, numRuns: 200 });
+  });
+
+  it('matches the standard tile numbering', () => {
+    expect(getViewportTiles({ lat: 48.8584, lng: 2.2945 }, STREET_ZOOM)).toContainEqual(
+      expect.objectContaining({ column: 16592, row: 11272 }),
+    );
+  });
+});
