@@ -1,4 +1,5 @@
 import { FieldValue } from 'firebase-admin/firestore';
+import { getAccountReferences, parseActiveProfile } from '../core/activeProfile.js';
 import { createCallable } from '../core/createCallable.js';
 import { parseRequiredSnapshot } from '../core/documents.js';
 import {
@@ -56,10 +57,11 @@ async function applyBooking(context, transaction, input) {
   const { db, clock, userId } = context;
   // The slot is not locked, because many readers of one lock deadlock when they all write. The
   // commit requires its `updateTime` to be unchanged instead.
-  const [slotSnapshot, [booking, profile]] = await Promise.all([
+  const [slotSnapshot, [booking, ...account]] = await Promise.all([
     db.doc(`slots/${input.slotId}`).get(),
-    transaction.getAll(db.doc(`bookings/${input.matchId}`), db.doc(`profiles/${userId}`)),
+    transaction.getAll(db.doc(`bookings/${input.matchId}`), ...getAccountReferences(db, userId)),
   ]);
+  parseActiveProfile(account);
   if (booking.exists) {
     if (booking.get('bookedById') !== userId) {
       throw new DomainError('permission-denied', `matchId ${booking.id} belongs to another user`);
@@ -90,7 +92,7 @@ async function applyBooking(context, transaction, input) {
   const lastUpdateTime = slotSnapshot.updateTime;
   transaction.update(slotSnapshot.ref, { status: 'booked' }, { lastUpdateTime });
   // This write serialises one player's bookings, which keeps `activeBookingCount` exact.
-  transaction.update(profile.ref, { bookedMatchCount: FieldValue.increment(1) });
+  transaction.update(db.doc(`profiles/${userId}`), { bookedMatchCount: FieldValue.increment(1) });
   writeBooking(scope, { input, userId, slot, complex, pitch, now });
 }
 
@@ -113,5 +115,10 @@ async function bookSlot(context, input) {
 }
 
 export function createBookSlot(dependencies) {
-  return createCallable(dependencies, { schema: bookSlotSchema, handler: bookSlot });
+  // The transaction checks the profile in its first read, which saves a round trip.
+  return createCallable(dependencies, {
+    schema: bookSlotSchema,
+    handler: bookSlot,
+    requiresProfile: false,
+  });
 }

@@ -107,6 +107,16 @@ it("rejects a matchId of another player's booking", async () => {
   await expectDomainError(bookSlot({ matchId }, await createTestUser()), 'permission-denied');
 });
 
+it('rejects a caller with no profile', async () => {
+  const user = await createTestUser({ hasProfile: false });
+  await expectDomainError(bookSlot({}, user), 'permission-denied');
+});
+
+it('rejects a caller whose account is revoked', async () => {
+  await getFirestore().doc(`revokedAccounts/${player.id}`).set({ reason: 'disabled' });
+  await expectDomainError(bookSlot(), 'permission-denied');
+});
+
 it('gives one of 200 simultaneous players the slot and the others slot-unavailable', async () => {
   const users = await createTestUsers(200);
   const outcomes = await listOutcomes(users.map(user => bookSlot({}, user)));

@@ -1,4 +1,4 @@
-import { number, object } from 'yup';
+import { object } from 'yup';
 import {
   createBooleanField,
   createIdField,
@@ -7,8 +7,7 @@ import {
   LIMITS,
   matchIdSchema,
 } from '../common/index.js';
-
-const PRICE_MESSAGE = 'This is not a valid price.';
+import { createPriceField } from '../complexes/complexFields.js';
 
 /** The fields that the player fills in on Booking confirm. */
 export const bookingFormSchema = object({
@@ -20,7 +19,7 @@ export const bookingFormSchema = object({
 export const bookSlotSchema = bookingFormSchema.shape({
   matchId: createIdField().required(),
   slotId: createIdField().required(),
-  expectedPrice: number().strict().typeError(PRICE_MESSAGE).min(0, PRICE_MESSAGE).required(),
+  expectedPrice: createPriceField(),
   replayOfMatchId: createIdField().nullable(),
 });
 
