@@ -1,6 +1,13 @@
 import { execa } from 'execa';
 import { prepareFirebaseCommand } from './prepareFirebaseCommand.js';
 
+/** The Functions SDK logs this line for every call, whatever the verbosity. */
+function* dropCallLog(line) {
+  if (!line.includes('Callable request verification passed')) {
+    yield line;
+  }
+}
+
 function quoteForShell(argument) {
   return `'${argument.replaceAll("'", "'\\''")}'`;
 }
@@ -17,7 +24,7 @@ export async function runWithEmulators(command, { functionsSource } = {}) {
       'QUIET',
       command.map(quoteForShell).join(' '),
     ],
-    { env, stdio: 'inherit', reject: false },
+    { env, stdin: 'inherit', stdout: [dropCallLog, 'inherit'], stderr: 'inherit', reject: false },
   );
   return exitCode ?? 1;
 }

@@ -1,5 +1,6 @@
 import { initializeApp } from 'firebase-admin/app';
 import { startServerProcess } from '../commands/startServerProcess.js';
+import { getFunctionsBaseUrl } from './getFunctionsBaseUrl.js';
 import { prepareFirebaseCommand } from './prepareFirebaseCommand.js';
 import { getPorts, HOST, PROJECT_ID } from './settings.js';
 
@@ -11,6 +12,7 @@ export async function startEmulators() {
   const { options, env } = await prepareFirebaseCommand();
   const ports = getPorts();
   Object.assign(process.env, env, {
+    FUNCTIONS_BASE_URL: getFunctionsBaseUrl(),
     GCLOUD_PROJECT: PROJECT_ID,
     FIREBASE_AUTH_EMULATOR_HOST: `${HOST}:${ports.auth}`,
     FIRESTORE_EMULATOR_HOST: `${HOST}:${ports.firestore}`,

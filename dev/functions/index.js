@@ -2,8 +2,11 @@ import './disableMetadataServer.js';
 import { onRequest } from 'firebase-functions/https';
 import { REGION } from '../../functions/src/domain/index.js';
 import * as functions from '../../functions/src/index.js';
+import { getFunctionsBaseUrl } from '../emulators/getFunctionsBaseUrl.js';
 
 export * from '../../functions/src/index.js';
+
+process.env.FUNCTIONS_BASE_URL = getFunctionsBaseUrl();
 
 const JOB_NAMES = ['updateMatchStates', 'generateSlots'];
 
