@@ -5,8 +5,8 @@ import { resolve } from 'node:path';
 import { feature, mesh } from 'topojson-client';
 import { getTileKey, OVERVIEW_ZOOM, projectPosition } from '../src/features/map/tileGrid/index.js';
 import { createTileRenderer } from './tiles/createTileRenderer.js';
+import { flattenPolygon } from './tiles/flattenPolygon.js';
 import { selectLabels } from './tiles/selectLabels.js';
-import { unwrapRing } from './tiles/unwrapRing.js';
 
 const OUTPUT_URL = new URL('../src/assets/map/overview.json', import.meta.url);
 const MIN_CITY_POPULATION = 250_000;
@@ -21,7 +21,7 @@ function getGeometriesByLayer(topology) {
     type === 'Polygon' ? [coordinates] : coordinates,
   );
   return {
-    land: landPolygons.map(rings => ({ type: 'Polygon', coordinates: rings.map(unwrapRing) })),
+    land: landPolygons.map(rings => ({ type: 'Polygon', coordinates: flattenPolygon(rings) })),
     water: getGeometries(lakes),
     river: getGeometries(rivers),
     regionBorder: [getSharedBorders(subunits)],

@@ -12,6 +12,7 @@ import {
 } from '../../functions/src/domain/index.js';
 import { advanceMatchState } from '../../functions/src/lifecycle/advanceMatchState.js';
 import { seedMatch } from '../factories/index.js';
+import { seedBallot } from '../factories/votes.js';
 import { createFakeClock } from '../fakes/createFakeClock.js';
 import { createFakePushGateway } from '../fakes/createFakePushGateway.js';
 import { SAMPLE_MATCHES } from './sampleMatches.js';
@@ -49,21 +50,21 @@ function seedSampleMatch(sampleMatch, venues, now) {
 }
 
 async function seedBallots(match, ballots, firstVoteTime) {
-  const db = getFirestore();
-  const batch = db.batch();
-  for (const [ballotIndex, [voterId, nomineeIds]] of Object.entries(ballots).entries()) {
-    for (const [awardIndex, award] of AWARDS.entries()) {
-      batch.set(db.doc(`awardVotes/${match.id}_${voterId}_${award}`), {
-        matchId: match.id,
-        voterId,
-        award,
-        nomineeId: nomineeIds[awardIndex],
-        createdAt: new Date(firstVoteTime + ballotIndex * MINUTE_MS),
-      });
-    }
-  }
-  batch.update(db.doc(`matches/${match.id}`), { voterIds: Object.keys(ballots) });
-  await batch.commit();
+  await Promise.all(
+    Object.entries(ballots).map(([voterId, nomineeIds], ballotIndex) =>
+      seedBallot({
+        match,
+        voter: { id: voterId },
+        nomineeByAward: Object.fromEntries(
+          AWARDS.map((award, index) => [award, { id: nomineeIds[index] }]),
+        ),
+        createdAt: firstVoteTime + ballotIndex * MINUTE_MS,
+      }),
+    ),
+  );
+  await getFirestore()
+    .doc(`matches/${match.id}`)
+    .update({ voterIds: Object.keys(ballots) });
 }
 
 /** Runs the real transitions at their due times, so that points, links and results agree. */

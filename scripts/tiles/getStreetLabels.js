@@ -6,7 +6,7 @@ import {
 import { selectLabels } from './selectLabels.js';
 
 const LABELLED_LAYERS = ['majorRoad', 'road', 'street'];
-const LABEL_GAP = 14;
+const LABEL_GAP = 8;
 const MAX_DEVIATION = 2.5;
 
 function getDistance(start, end) {

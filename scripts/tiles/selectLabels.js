@@ -1,6 +1,6 @@
 import { areBoxesOverlapping, getLabelBox } from '../../src/features/map/tileGrid/index.js';
 
-const MIN_REPEAT_DISTANCE = 320;
+const MIN_REPEAT_DISTANCE = 260;
 
 function hasConflict(first, second, gap) {
   const isRepeat =

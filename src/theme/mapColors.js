@@ -13,8 +13,8 @@ const LIGHT_MAP_COLORS = {
 };
 
 const DARK_MAP_COLORS = {
-  land: '#171A1F',
-  water: '#112638',
+  land: '#181B20',
+  water: '#132D44',
   park: '#15271C',
   pitch: '#1B4029',
   railway: '#3A3F47',

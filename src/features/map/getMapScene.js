@@ -1,17 +1,4 @@
-import {
-  areBoxesOverlapping,
-  getLabelBox,
-  getTileKey,
-  getViewportTiles,
-  OVERVIEW_ZOOM,
-  STREET_ZOOM,
-} from './tileGrid';
-
-// The space that the marker takes, with its caption on the overview.
-const MARKER_BOX_BY_KIND = {
-  street: { x: 0, y: 0, width: 60, height: 60 },
-  overview: { x: 0, y: -8, width: 110, height: 84 },
-};
+import { getTileKey, getViewportTiles, OVERVIEW_ZOOM, STREET_ZOOM } from './tileGrid';
 
 // `require` inside a function keeps the tiles out of memory until a map needs them.
 function loadStreetTiles() {
@@ -33,9 +20,7 @@ function createScene(kind, tiles) {
   const labels = tiles.flatMap(({ left, top, labels: tileLabels }) =>
     tileLabels.map(label => ({ ...label, x: left + label.x, y: top + label.y })),
   );
-  const isClearOfMarker = label =>
-    !areBoxesOverlapping(getLabelBox(label), MARKER_BOX_BY_KIND[kind]);
-  return { kind, tiles, labels: labels.filter(isClearOfMarker) };
+  return { kind, tiles, labels };
 }
 
 /**

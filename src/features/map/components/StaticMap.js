@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Text } from '../../../components';
 import { createStylesHook, RADII, SPACING } from '../../../theme';
 import { getMapScene } from '../getMapScene';
+import { getUncoveredLabels } from '../getUncoveredLabels';
 import { MAP_STYLE_BY_KIND } from '../mapStyles';
 import { MapCanvas } from './MapCanvas';
 import { MapMarker } from './MapMarker';
@@ -22,6 +23,10 @@ export const StaticMap = memo(function StaticMap({
   const styles = useStyles();
   const scene = getMapScene({ lat, lng });
   const { credit } = MAP_STYLE_BY_KIND[scene.kind];
+  const labels = getUncoveredLabels(scene, {
+    visibleHeight: height - topInset - bottomInset,
+    topInset,
+  });
   const markerY = (topInset + height - bottomInset) / 2;
   const canvasHeight = 2 * Math.max(markerY, height - markerY);
   return (
@@ -32,7 +37,7 @@ export const StaticMap = memo(function StaticMap({
       style={[styles.frame, { height }]}
     >
       <View style={{ height: canvasHeight, marginTop: markerY - canvasHeight / 2 }}>
-        <MapCanvas scene={scene} height={canvasHeight} />
+        <MapCanvas scene={{ ...scene, labels }} height={canvasHeight} />
         <MapMarker caption={scene.kind === 'overview' ? city : null} />
       </View>
       <View style={[styles.credit, { bottom: bottomInset + SPACING.xs }]}>
