@@ -1,2 +1,3 @@
 export * from './awardResults.js';
+export * from './formatPastDate.js';
 export * from './voting.js';

@@ -24,10 +24,6 @@ export function isVotingOpen(match, now) {
   );
 }
 
-export function getNomineeIds(match, voterId) {
-  return match.joinedIds.filter(userId => userId !== voterId);
-}
-
 export function getPendingVoterIds(match) {
   return match.joinedIds.filter(userId => !match.voterIds.includes(userId));
 }

@@ -1,0 +1,44 @@
+import { formatInTimezone, getClosingTime } from '@five-side/functions/domain';
+import { AWARD_DETAILS } from './awardDetails';
+
+export const NO_WINNER_TEXT = 'No winner';
+
+export function getMatchTitle({ title, startsAt, timezone }) {
+  return title || `${formatInTimezone(startsAt, timezone, 'dddd')} match`;
+}
+
+/** Returns "Friday, 20:00". Voting lasts less than a week, so the weekday is unambiguous. */
+export function formatClosingTime(match) {
+  return formatInTimezone(getClosingTime(match), match.timezone, 'dddd, HH:mm');
+}
+
+export function formatTurnout({ voterIds, joinedIds }) {
+  return `${voterIds.length} of ${joinedIds.length} ${voterIds.length === 1 ? 'has' : 'have'} voted`;
+}
+
+/** Returns null when `wonAwards` is empty. */
+export function formatWonAwards(wonAwards) {
+  if (wonAwards.length === 0) {
+    return null;
+  }
+  return wonAwards.length === 1
+    ? `You won ${AWARD_DETAILS[wonAwards[0]].title}`
+    : `You won ${wonAwards.length} awards`;
+}
+
+export function formatMatchDateAndVenue({ startsAt, timezone, complexName }) {
+  return `${formatInTimezone(startsAt, timezone, 'D MMM YYYY')} · ${complexName}`;
+}
+
+/** Returns the poster's content as plain text. `results` comes from `useAwardResults`. */
+export function formatResults(match, results) {
+  const { score } = match;
+  return [
+    `${getMatchTitle(match)} · ${formatMatchDateAndVenue(match)}`,
+    ...(score ? [`Yellow ${score.home} – ${score.away} Black`] : []),
+    ...results.map(
+      ({ award, winner }) =>
+        `${AWARD_DETAILS[award].title}: ${winner?.displayName ?? NO_WINNER_TEXT}`,
+    ),
+  ].join('\n');
+}
