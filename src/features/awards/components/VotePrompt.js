@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '../../../components';
+import { formatClosingTime, getMatchTitle } from '../awardTexts';
+import { useVotingStatus } from '../hooks/useVotingStatus';
+import { MatchActionCard } from './MatchActionCard';
+
+/** Renders nothing unless the player can vote in `match` now. */
+export function VotePrompt({ match }) {
+  const navigation = useNavigation();
+  if (useVotingStatus(match) !== 'open') {
+    return null;
+  }
+  const matchTitle = getMatchTitle(match);
+  return (
+    <MatchActionCard
+      isHighlighted
+      title="Who stood out?"
+      subtitle={`${matchTitle} · Closes ${formatClosingTime(match)}`}
+      action={
+        <Button
+          title="Vote"
+          label={`Vote awards for ${matchTitle}`}
+          icon="trophy"
+          isCompact
+          onPress={() => navigation.navigate('AwardsVote', { matchId: match.id })}
+        />
+      }
+    />
+  );
+}
