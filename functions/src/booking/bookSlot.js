@@ -1,15 +1,15 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { getAccountReferences, parseActiveProfile } from '../core/activeProfile.js';
 import { createCallable } from '../core/createCallable.js';
-import { parseRequiredSnapshot } from '../core/documents.js';
+import { parseRequiredSnapshot, parseSnapshot } from '../core/documents.js';
 import {
   assertBelowBookingLimit,
   assertPriceIsExpected,
-  assertSlotIsFree,
   assertSlotIsOffered,
   bookSlotSchema,
   canUseFreeGame,
   DomainError,
+  findSlotError,
 } from '../domain/index.js';
 import { getPointsByUserId, writeLedgerEntry } from '../loyalty/loyaltyLedger.js';
 import { writeBooking } from './writeBooking.js';
@@ -68,8 +68,11 @@ async function applyBooking(context, transaction, input) {
     }
     return;
   }
-  const slot = parseRequiredSnapshot(slotSnapshot);
-  assertSlotIsFree(slot, clock.now());
+  const slot = parseSnapshot(slotSnapshot);
+  const slotError = findSlotError(slot, clock.now());
+  if (slotError) {
+    throw slotError;
+  }
 
   const scope = { db, transaction };
   const { complexId, pitchId } = slot;

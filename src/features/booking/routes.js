@@ -1,1 +1,3 @@
-export const bookingRoutes = {};
+import { BookingConfirmScreen } from './screens/BookingConfirmScreen';
+
+export const bookingRoutes = { BookingConfirm: BookingConfirmScreen };

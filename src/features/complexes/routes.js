@@ -1,1 +1,3 @@
-export const complexRoutes = {};
+import { ComplexDetailScreen } from './screens/ComplexDetailScreen';
+
+export const complexRoutes = { ComplexDetail: ComplexDetailScreen };

@@ -1,13 +1,18 @@
 import { DomainError, hasStarted, LIMITS, toMinorUnits } from '../common/index.js';
 import { getBookableDates } from './openingHours.js';
 
-export function assertSlotIsFree(slot, now) {
+/** Returns the `DomainError` that booking `slot` would give, or null when it is free. */
+export function findSlotError(slot, now) {
+  if (!slot) {
+    return new DomainError('not-found', 'slotId does not name a slot');
+  }
   if (slot.status !== 'free') {
-    throw new DomainError('slot-unavailable', `slot ${slot.id} has status ${slot.status}`);
+    return new DomainError('slot-unavailable', `slot ${slot.id} has status ${slot.status}`);
   }
   if (hasStarted(slot, now)) {
-    throw new DomainError('slot-started', `now (${now}) has reached startsAt (${slot.startsAt})`);
+    return new DomainError('slot-started', `now (${now}) has reached startsAt (${slot.startsAt})`);
   }
+  return null;
 }
 
 export function assertSlotIsOffered({ slot, complex, pitch, now }) {

@@ -5,6 +5,7 @@ export {
   generateSlotTimes,
   getBookableDates,
   getCurrentBusinessDate,
+  getFirstOpenDate,
   getGeneratedDates,
   getIsoWeekday,
 } from './openingHours.js';

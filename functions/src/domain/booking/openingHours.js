@@ -1,5 +1,11 @@
 import moment from 'moment-timezone';
-import { addCalendarDays, getCalendarDate, LIMITS, MINUTE_MS } from '../common/index.js';
+import {
+  addCalendarDays,
+  getCalendarDate,
+  hasStarted,
+  LIMITS,
+  MINUTE_MS,
+} from '../common/index.js';
 
 /** moment moves a skipped wall time forward and takes the first occurrence of a repeated one. */
 export function parseWallTime(calendarDate, wallTime, timezone) {
@@ -78,4 +84,12 @@ export function getBookableDates(complex, now) {
 
 export function getGeneratedDates(complex, now) {
   return listBusinessDates(complex, now, LIMITS.generatedDateCount);
+}
+
+/** Returns the first bookable date whose hours still hold a future slot, else the current date. */
+export function getFirstOpenDate(complex, now) {
+  const dates = getBookableDates(complex, now);
+  const hasFutureSlot = date =>
+    getTemplateSlotTimes(complex, date).some(slot => !hasStarted(slot, now));
+  return dates.find(hasFutureSlot) ?? dates[0];
 }

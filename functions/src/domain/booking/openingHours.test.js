@@ -1,4 +1,9 @@
-import { generateSlotTimes, getBookableDates, getCurrentBusinessDate } from '../index.js';
+import {
+  generateSlotTimes,
+  getBookableDates,
+  getCurrentBusinessDate,
+  getFirstOpenDate,
+} from '../index.js';
 
 const timezone = 'Europe/Paris';
 
@@ -64,6 +69,14 @@ describe('business dates', () => {
     expect(getCurrentBusinessDate({ timezone }, Date.parse('2027-02-05T23:30Z'))).toBe(
       '2027-02-06',
     );
+  });
+
+  it.each([
+    ['2027-02-03T12:00Z', '2027-02-05'],
+    ['2027-02-05T22:29Z', '2027-02-05'],
+    ['2027-02-05T22:30Z', '2027-02-12'],
+  ])('at %s the first date with a future slot is %s', (now, expected) => {
+    expect(getFirstOpenDate(complex, Date.parse(now))).toBe(expected);
   });
 
   it('lists 14 bookable dates from the current business date', () => {

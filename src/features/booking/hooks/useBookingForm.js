@@ -1,0 +1,68 @@
+import { bookingFormSchema, LIMITS } from '@five-side/functions/domain';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { getErrorReason } from '../../../errors/getErrorMessage';
+import { useMutation } from '../../../hooks/useMutation';
+import { useServices } from '../../../services/ServicesContext';
+import { bookSlot, createMatchId } from '../bookingApi';
+
+const SLOT_ERROR_REASONS = ['slot-unavailable', 'slot-started', 'not-found'];
+
+/** Takes Booking confirm's route params. It books the slot, and leaves for the next screen. */
+export function useBookingForm({ slot, replayOfMatchId, formValues }) {
+  const navigation = useNavigation();
+  const { firebase } = useServices();
+  // One id for every attempt, so that a retry after a lost reply returns the same match.
+  const [matchId] = useState(() => createMatchId(firebase));
+  const [isReplyLost, setIsReplyLost] = useState(false);
+  const [price, setPrice] = useState(slot.price);
+  const [nextScreen, setNextScreen] = useState(null);
+  const { control, handleSubmit, getValues, setValue, formState } = useForm({
+    resolver: yupResolver(bookingFormSchema),
+    defaultValues: { title: '', maxPlayers: LIMITS.defaultPlayers, ...formValues },
+  });
+
+  function handleError(error) {
+    const reason = getErrorReason(error);
+    setIsReplyLost(!error.details?.reason);
+    if (reason === 'price-changed') {
+      setPrice(error.details.price);
+    } else if (reason === 'insufficient-points') {
+      setValue('useFreeGame', false);
+    } else if (SLOT_ERROR_REASONS.includes(reason)) {
+      setNextScreen('ComplexDetail');
+    }
+  }
+
+  const { mutate, isPending } = useMutation(bookSlot, {
+    onSuccess: () => setNextScreen('InvitePicker'),
+    onError: handleError,
+  });
+
+  // Leaves after the render in which `hasChanges` turns false, so that the guard does not ask.
+  useEffect(() => {
+    if (nextScreen === 'InvitePicker') {
+      navigation.popTo('Tabs', { screen: 'Home' });
+      navigation.navigate('InvitePicker', { matchId, isNewBooking: true });
+    } else if (nextScreen === 'ComplexDetail') {
+      const { complexId, businessDate } = slot;
+      const params = { complexId, businessDate, replayOfMatchId, formValues: getValues() };
+      navigation.popTo('ComplexDetail', params, { merge: true });
+    }
+  }, [nextScreen, navigation, matchId, slot, replayOfMatchId, getValues]);
+
+  return {
+    control,
+    price,
+    isPending,
+    // The player's own booking may be what took the slot.
+    mayOwnSlot: isPending || isReplyLost || nextScreen !== null,
+    hasChanges: Boolean(formState.dirtyFields.title) && nextScreen === null,
+    submit: handleSubmit(values =>
+      mutate({ ...values, matchId, slotId: slot.id, expectedPrice: price, replayOfMatchId }),
+    ),
+    changeSlot: () => setNextScreen('ComplexDetail'),
+  };
+}
