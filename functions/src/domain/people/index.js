@@ -1,3 +1,4 @@
+export * from './accountDeletion.js';
 export * from './appInvites.js';
 export * from './friendships.js';
 export * from './inviteCodes.js';

@@ -5,7 +5,7 @@ export const INVITE_CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 export const INVITE_CODE_LENGTH = 8;
 
 const CODE_PATTERN = new RegExp(`^[0-9A-Z]{${INVITE_CODE_LENGTH}}$`);
-const LINK_PATTERN = /(?:\/invite\/|[?&]code=)([0-9A-Z-]+)/;
+const LINK_PATTERN = /(?:\/invite\/|[?&]code=)([0-9A-Z-]+)/i;
 const SEPARATORS = /[\s\-\u2010-\u2015]/g;
 const CODE_MESSAGE = `Enter the ${INVITE_CODE_LENGTH} letters and digits of the code, or paste the link.`;
 
