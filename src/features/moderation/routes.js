@@ -1,1 +1,4 @@
-export const moderationRoutes = {};
+import { BlockedPlayersScreen } from './screens/BlockedPlayersScreen';
+import { ReportScreen } from './screens/ReportScreen';
+
+export const moderationRoutes = { BlockedPlayers: BlockedPlayersScreen, Report: ReportScreen };

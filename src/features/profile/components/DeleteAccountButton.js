@@ -1,3 +1,13 @@
+import { useState } from 'react';
+import { Button } from '../../../components';
+import { DeleteAccountDialog } from './DeleteAccountDialog';
+
 export function DeleteAccountButton() {
-  return null;
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  return (
+    <>
+      <Button title="Delete account" variant="dangerLink" onPress={() => setIsDialogOpen(true)} />
+      {isDialogOpen ? <DeleteAccountDialog onClose={() => setIsDialogOpen(false)} /> : null}
+    </>
+  );
 }

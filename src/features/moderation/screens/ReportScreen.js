@@ -1,0 +1,75 @@
+import { reportFormSchema } from '@five-side/functions/domain';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import {
+  ActionBar,
+  Button,
+  Card,
+  Column,
+  DiscardChangesGuard,
+  FormTextField,
+  Screen,
+  StackHeader,
+  Text,
+} from '../../../components';
+import { useMutation } from '../../../hooks/useMutation';
+import { PlayerRow } from '../../profile/components/PlayerRow';
+import { ReportReasonField } from '../components/ReportReasonField';
+import { submitReport } from '../moderationApi';
+
+/** The route's params are `userId` and, for a message, `message: { matchId, messageId, body }`. */
+export function ReportScreen({ navigation, route }) {
+  const { userId, message } = route.params;
+  const [isSent, setIsSent] = useState(false);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: yupResolver(reportFormSchema),
+    defaultValues: { reason: '', note: '' },
+  });
+  const { mutate, isPending } = useMutation(submitReport, {
+    successMessage: "Report sent. Thanks, we'll look into it.",
+    onSuccess: () => setIsSent(true),
+  });
+  const submit = handleSubmit(fields =>
+    mutate({ ...fields, userId, matchId: message?.matchId, messageId: message?.messageId }),
+  );
+
+  // Leaves after the render in which the guard is disabled.
+  useEffect(() => {
+    if (isSent) {
+      navigation.goBack();
+    }
+  }, [isSent, navigation]);
+
+  const footer = (
+    <ActionBar offlineAction="send your report">
+      <Column isFlexible>
+        <Button title="Send report" requiresConnection isLoading={isPending} onPress={submit} />
+      </Column>
+    </ActionBar>
+  );
+  return (
+    <Screen
+      header={<StackHeader title={message ? 'Report message' : 'Report player'} />}
+      footer={footer}
+    >
+      <Card>
+        <PlayerRow userId={userId} subtitle="They won't know who reported them." />
+        {message ? (
+          <Text variant="bodyLarge" numberOfLines={4}>
+            {`“${message.body}”`}
+          </Text>
+        ) : null}
+      </Card>
+      <ReportReasonField control={control} />
+      <FormTextField
+        control={control}
+        name="note"
+        label="Details"
+        placeholder="Anything that helps us understand"
+        multiline
+      />
+      <DiscardChangesGuard hasChanges={Boolean(formState.dirtyFields.note) && !isSent} />
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { formatCount, isCancelledByManagerDeletion } from '@five-side/functions/domain';
+import { useState } from 'react';
+import { ConfirmDialog, Notice } from '../../../components';
+import { getErrorMessage } from '../../../errors/getErrorMessage';
+import { useMutation } from '../../../hooks/useMutation';
+import { useNow } from '../../../hooks/useNow';
+import { useIsOffline } from '../../../store/connectivitySlice';
+import { useLiveQuery } from '../../../store/useLiveQuery';
+import { useSignOut } from '../../auth/hooks/useSignOut';
+import { useUserId } from '../../auth/hooks/useUserId';
+import { deleteAccount, getManagedUpcomingMatchesQuery } from '../accountDeletionApi';
+import { useOwnProfile } from '../hooks/useOwnProfile';
+
+const INTERRUPTED_MESSAGE = "We couldn't finish deleting your account. Try again to complete it.";
+
+/** `matchCount` is undefined while the matches are not loaded. */
+function getManagerWarning(matchCount) {
+  const matches =
+    matchCount === undefined
+      ? 'their upcoming matches'
+      : formatCount(matchCount, 'upcoming match', 'upcoming matches');
+  return `Your complexes will be unlisted, and ${matches} will be cancelled.`;
+}
+
+export function DeleteAccountDialog({ onClose }) {
+  const signOut = useSignOut();
+  const now = useNow();
+  const isOffline = useIsOffline();
+  const isManager = useOwnProfile().data?.role === 'manager';
+  // A former manager may still own complexes, so the query does not depend on the role.
+  const { data: matches, isLoading } = useLiveQuery(getManagedUpcomingMatchesQuery(useUserId()));
+  const matchCount = matches?.filter(match => isCancelledByManagerDeletion(match, now)).length;
+  const [errorMessage, setErrorMessage] = useState(null);
+  const { mutate, isPending } = useMutation(deleteAccount, {
+    successMessage: 'Your account has been deleted.',
+    onSuccess: signOut,
+    onError: error => {
+      setErrorMessage(getErrorMessage(error, INTERRUPTED_MESSAGE));
+      return true;
+    },
+  });
+
+  return (
+    <ConfirmDialog
+      title="Delete your account?"
+      message="Your profile, friends and loyalty points go for good. You leave your upcoming matches, and those you organise pass to another player or are cancelled. Past messages will show “Deleted player”."
+      confirmTitle="Delete for good"
+      cancelTitle={isPending || errorMessage ? 'Close' : 'Keep my account'}
+      requiresConnection
+      isPending={isPending || (isLoading && !isOffline)}
+      onConfirm={() => mutate()}
+      onClose={() => isPending || onClose()}
+    >
+      {isManager || matchCount > 0 ? (
+        <Notice tone="warning" icon="alert-outline" message={getManagerWarning(matchCount)} />
+      ) : null}
+      {errorMessage && !isPending ? (
+        <Notice tone="danger" icon="alert-circle-outline" message={errorMessage} />
+      ) : null}
+    </ConfirmDialog>
+  );
+}
