@@ -1,0 +1,93 @@
+import { getMinimumCapacity, LIMITS, updateMatchSchema } from '@five-side/functions/domain';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import {
+  ActionBar,
+  Button,
+  Card,
+  Column,
+  DiscardChangesGuard,
+  FormTextField,
+  ListRow,
+  Notice,
+  Screen,
+  StackHeader,
+  Stepper,
+} from '../../../components';
+import { useMutation } from '../../../hooks/useMutation';
+import { MatchLoader } from '../components/MatchLoader';
+import { updateMatch } from '../matchesApi';
+
+const TITLE = 'Edit match';
+
+function EditMatch({ match }) {
+  const navigation = useNavigation();
+  const [isSaved, setIsSaved] = useState(false);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: yupResolver(updateMatchSchema),
+    defaultValues: { matchId: match.id, title: match.title ?? '', maxPlayers: match.maxPlayers },
+  });
+  const { field: maxPlayers } = useController({ control, name: 'maxPlayers' });
+  const { mutate, isPending } = useMutation(updateMatch, {
+    successMessage: 'Match updated',
+    onSuccess: () => setIsSaved(true),
+  });
+
+  // Leaves after the render in which the guard is released.
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
+
+  return (
+    <Screen
+      header={<StackHeader title={TITLE} />}
+      footer={
+        <ActionBar offlineAction="save">
+          <Column isFlexible>
+            <Button
+              title="Save changes"
+              requiresConnection
+              isLoading={isPending}
+              onPress={handleSubmit(mutate)}
+            />
+          </Column>
+        </ActionBar>
+      }
+    >
+      <FormTextField
+        control={control}
+        name="title"
+        label="Match title"
+        placeholder="Optional"
+        enterKeyHint="done"
+      />
+      <Card>
+        <ListRow
+          title="Max players"
+          subtitle={`${match.joinedIds.length} joined so far`}
+          action={
+            <Stepper
+              label="max players"
+              value={maxPlayers.value}
+              min={getMinimumCapacity(match)}
+              max={LIMITS.maxPlayers}
+              onChange={maxPlayers.onChange}
+            />
+          }
+        />
+      </Card>
+      {match.waitlistIds.length > 0 ? (
+        <Notice message="New places go to the waiting list first, in order." />
+      ) : null}
+      <DiscardChangesGuard hasChanges={formState.isDirty && !isSaved} />
+    </Screen>
+  );
+}
+
+export function EditMatchScreen({ route }) {
+  return <MatchLoader matchId={route.params.matchId} title={TITLE} component={EditMatch} />;
+}

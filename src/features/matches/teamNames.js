@@ -1,0 +1,1 @@
+export const TEAM_NAMES = { home: 'Yellow', away: 'Black' };
