@@ -10,10 +10,13 @@ export function StoreProvider({ storage, children }) {
 
   // The system may end the process in the background, before a throttled write is due.
   useEffect(() => {
+    persistor.persist();
     const subscription = AppState.addEventListener('change', persistor.flush);
     return () => {
       subscription.remove();
       persistor.flush();
+      // Android can mount a new app in the same process, whose data this store must not overwrite.
+      persistor.pause();
     };
   }, [persistor]);
 

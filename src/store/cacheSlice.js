@@ -35,8 +35,15 @@ const cacheSlice = createSlice({
       }
       delete state.errors[key];
     },
-    /** Documents that no result refers to are dropped when the cache is persisted. */
+    /** Also removes the result's documents, except those that another result refers to. */
     resultRemoved(state, { payload: key }) {
+      const { [key]: removedResult, ...otherResults } = original(state).content.results;
+      const sharedPaths = new Set(Object.values(otherResults).flatMap(result => result.paths));
+      for (const path of removedResult?.paths ?? []) {
+        if (!sharedPaths.has(path)) {
+          delete state.content.documents[path];
+        }
+      }
       delete state.content.results[key];
     },
     cacheCleared(state) {

@@ -24,7 +24,8 @@ export function createQueryRegistry({ firestore, dispatch }) {
     entry.hasFailed = false;
     entry.listener = selectListener(descriptor)(firestore, descriptor, {
       onResult: result =>
-        entriesByKey.get(key) === entry && dispatch(resultReceived({ key, ...result })),
+        entriesByKey.get(key) === entry &&
+        dispatch(resultReceived({ key, receivedAt: Date.now(), ...result })),
       onError: ({ code }) => {
         entry.hasFailed = true;
         if (code === 'permission-denied' && !descriptor.path) {

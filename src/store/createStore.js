@@ -1,50 +1,18 @@
-import { configureStore } from '@reduxjs/toolkit';
-import { createTransform, persistReducer, persistStore } from 'redux-persist';
-import { sessionReducer } from '../features/auth/sessionSlice';
-import { pendingInviteReducer } from '../features/invites/pendingInviteSlice';
-import { profilesReducer } from '../features/profile/profilesSlice';
-import { settingsReducer } from '../features/profile/settingsSlice';
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { persistStore } from 'redux-persist';
 import { accountChanged } from './accountChanged';
-import { cacheReducer } from './cacheSlice';
 import { connectivityReducer } from './connectivitySlice';
-import { pruneCache } from './pruneCache';
-import { withAccountOwnership } from './withAccountOwnership';
-
-const STORAGE_FORMAT_VERSION = 1;
-const CACHE_WRITE_INTERVAL_MS = 500;
-
-const pruneCacheTransform = createTransform(content => pruneCache(content, Date.now()), null, {
-  whitelist: ['content'],
-});
-
-/** Each slice has its own storage key, so a corrupt one does not affect the others. */
-function createReducers(storage) {
-  const persist = (key, reducer, options) =>
-    persistReducer(
-      { key, storage, version: STORAGE_FORMAT_VERSION, timeout: 0, ...options },
-      reducer,
-    );
-
-  return {
-    connectivity: connectivityReducer,
-    session: persist('session', sessionReducer, { whitelist: ['userId'] }),
-    settings: persist('settings', settingsReducer),
-    pendingInvite: persist('pendingInvite', pendingInviteReducer),
-    profiles: persist('profiles', withAccountOwnership(profilesReducer)),
-    cache: persist('cache', withAccountOwnership(cacheReducer), {
-      blacklist: ['errors'],
-      throttle: CACHE_WRITE_INTERVAL_MS,
-      transforms: [pruneCacheTransform],
-    }),
-  };
-}
+import { createPersistedReducers } from './createPersistedReducers';
 
 export function createStore(storage) {
+  const listeners = createListenerMiddleware();
   const store = configureStore({
-    reducer: createReducers(storage),
+    reducer: { connectivity: connectivityReducer, ...createPersistedReducers(storage) },
     // These development checks walk the whole cache on each action.
     middleware: getDefaultMiddleware =>
-      getDefaultMiddleware({ immutableCheck: false, serializableCheck: false }),
+      getDefaultMiddleware({ immutableCheck: false, serializableCheck: false }).prepend(
+        listeners.middleware,
+      ),
   });
   const persistor = persistStore(store, null, () => {
     // Auth needs the network to restore its user, so persisted data opens under the stored id.
@@ -53,5 +21,7 @@ export function createStore(storage) {
       store.dispatch(accountChanged(userId));
     }
   });
+  // The previous account's data leaves the storage at once, not at the next throttled write.
+  listeners.startListening({ actionCreator: accountChanged, effect: () => persistor.flush() });
   return { store, persistor };
 }

@@ -1,10 +1,12 @@
-// redux-persist escapes the JSON a second time, which this budget leaves room for under 1 MB.
-const MAX_CACHE_BYTES = 600_000;
+const MAX_CACHE_BYTES = 800_000;
 const MAX_PAGED_DOCUMENT_COUNT = 100;
 
-/** An upper bound: a UTF-16 code unit takes at most three bytes in UTF-8. */
+/**
+ * An upper bound: redux-persist escapes the JSON a second time, and a UTF-16 code unit takes at
+ * most three bytes in UTF-8.
+ */
 function estimateByteCount(value) {
-  const json = JSON.stringify(value);
+  const json = JSON.stringify(JSON.stringify(value));
   const nonAsciiCount = json.match(/[\u0080-\uffff]/g)?.length ?? 0;
   return json.length + 2 * nonAsciiCount;
 }

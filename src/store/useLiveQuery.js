@@ -1,3 +1,4 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { useCallback, useContext, useEffect } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { QueryRegistryContext } from './QueryRegistryContext';
@@ -17,10 +18,10 @@ function useQueryStatus(key, data) {
   return { data, error, retry, isLoading: Boolean(key) && data === undefined && !error };
 }
 
-export function selectQueryDocuments(state, key) {
-  const { results, documents } = state.cache.content;
-  return results[key]?.paths.map(path => documents[path]).filter(Boolean);
-}
+export const selectQueryDocuments = createSelector(
+  [(state, key) => state.cache.content.results[key], state => state.cache.content.documents],
+  (result, documents) => result?.paths.map(path => documents[path]).filter(Boolean),
+);
 
 /**
  * Subscribes to `{ key, createQuery(firestore) }`, or to nothing when `descriptor` is null. `key`

@@ -1,0 +1,72 @@
+import { createTransform, persistReducer } from 'redux-persist';
+import { array, object, string } from 'yup';
+import { sessionReducer } from '../features/auth/sessionSlice';
+import { chatReducer } from '../features/chat/chatSlice';
+import { outboxReducer } from '../features/chat/outboxSlice';
+import { pendingInviteReducer } from '../features/invites/pendingInviteSlice';
+import { profilesReducer } from '../features/profile/profilesSlice';
+import { settingsReducer } from '../features/profile/settingsSlice';
+import { cacheReducer } from './cacheSlice';
+import { pruneCache } from './pruneCache';
+import { withAccountOwnership } from './withAccountOwnership';
+
+const WRITE_INTERVAL_MS = 500;
+
+function hasResultPaths(results) {
+  return Object.values(results ?? {}).every(result => Array.isArray(result?.paths));
+}
+
+const pruneCacheTransform = createTransform(content => pruneCache(content, Date.now()), null, {
+  whitelist: ['content'],
+});
+
+// Stored state is discarded unless it has the slice's `version` (1 by default) and `shape`. Raise
+// `version` when a slice's format changes. The other options go to redux-persist.
+const SLICES = {
+  session: {
+    reducer: sessionReducer,
+    shape: { userId: string().nullable() },
+    whitelist: ['userId'],
+  },
+  settings: { reducer: settingsReducer },
+  pendingInvite: { reducer: pendingInviteReducer },
+  profiles: { reducer: withAccountOwnership(profilesReducer), shape: { byId: object() } },
+  outbox: {
+    reducer: withAccountOwnership(outboxReducer),
+    shape: {
+      messages: array(object({ clientId: string().required(), body: string().required() })),
+    },
+  },
+  chat: {
+    reducer: withAccountOwnership(chatReducer),
+    shape: { draftByMatchId: object(), readUntilByMatchId: object() },
+    blacklist: ['openMatchId'],
+    throttle: WRITE_INTERVAL_MS,
+  },
+  cache: {
+    reducer: withAccountOwnership(cacheReducer),
+    shape: {
+      content: object({
+        results: object().required().test(hasResultPaths),
+        documents: object().required(),
+      }),
+    },
+    blacklist: ['errors'],
+    throttle: WRITE_INTERVAL_MS,
+    transforms: [pruneCacheTransform],
+  },
+};
+
+function persistSlice(storage, key, { reducer, shape, version = 1, ...options }) {
+  const isUsable = state =>
+    state?._persist?.version === version && object(shape).isValidSync(state, { strict: true });
+  const migrate = async state => (isUsable(state) ? state : undefined);
+  return persistReducer({ key, storage, version, migrate, timeout: 0, ...options }, reducer);
+}
+
+/** Each slice has its own storage key, so a corrupt one does not affect the others. */
+export function createPersistedReducers(storage) {
+  return Object.fromEntries(
+    Object.entries(SLICES).map(([key, slice]) => [key, persistSlice(storage, key, slice)]),
+  );
+}
