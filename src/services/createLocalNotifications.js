@@ -6,7 +6,7 @@ import notifee, {
   TriggerType,
 } from '@notifee/react-native';
 import escapeHtml from 'escape-html';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 const CHANNEL = {
   id: 'matches',
@@ -14,6 +14,10 @@ const CHANNEL = {
   importance: AndroidImportance.HIGH,
   sound: 'default',
 };
+
+function isAuthorized({ authorizationStatus }) {
+  return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+}
 
 // Android parses a notification's title and body as HTML.
 function escapeText(text) {
@@ -81,10 +85,9 @@ function createPressSubscription() {
  */
 export function createLocalNotifications() {
   return {
-    async requestPermission() {
-      const { authorizationStatus } = await notifee.requestPermission();
-      return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
-    },
+    requestPermission: () => notifee.requestPermission().then(isAuthorized),
+    hasPermission: () => notifee.getNotificationSettings().then(isAuthorized),
+    openSettings: () => Linking.openSettings(),
     async display(content) {
       await notifee.displayNotification(await createNotification(content));
     },

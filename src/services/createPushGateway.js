@@ -1,13 +1,6 @@
-import { onSnapshot, Timestamp } from 'firebase/firestore';
+import { onSnapshot } from 'firebase/firestore';
+import { parseSnapshot } from '../store/parseSnapshot';
 import { getUnreadNotificationsQuery } from './getUnreadNotificationsQuery.js';
-
-function parseSnapshot(snapshot) {
-  const fields = Object.entries(snapshot.data()).map(([name, value]) => [
-    name,
-    value instanceof Timestamp ? value.toMillis() : value,
-  ]);
-  return { ...Object.fromEntries(fields), id: snapshot.id };
-}
 
 /** The app's `PushGateway`. With no push vendor, messages arrive through the player's inbox. */
 export function createPushGateway({ firebase, localNotifications }) {

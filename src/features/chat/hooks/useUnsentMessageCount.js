@@ -1,3 +1,6 @@
+import { useSelector } from 'react-redux';
+import { selectPendingMessages } from '../outboxSlice';
+
 export function useUnsentMessageCount() {
-  return 0;
+  return useSelector(state => selectPendingMessages(state).length);
 }
