@@ -65,7 +65,7 @@ export function Conversation({ match }) {
       )}
       {selectedRow ? (
         <MessageActionsSheet
-          message={{ ...selectedRow, id: selectedId, matchId: match.id }}
+          message={{ ...selectedRow, matchId: match.id }}
           isReadOnly={isReadOnly}
           onClose={() => setSelectedId(null)}
         />

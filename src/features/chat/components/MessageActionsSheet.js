@@ -2,6 +2,7 @@ import { useDispatch } from 'react-redux';
 import { ActionSheet, useSnackbar } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
 import { useUserId } from '../../auth/hooks/useUserId';
+import { PlayerActionsSheet } from '../../moderation/components/PlayerActionsSheet';
 import { useOpenLink } from '../hooks/useOpenLink';
 import { messageDiscarded, messageQueued } from '../outboxSlice';
 import { splitMessageLinks } from '../splitMessageLinks';
@@ -37,7 +38,14 @@ export function MessageActionsSheet({ message, isReadOnly, onClose }) {
   const hasFailed = message.status === 'failed';
 
   if (message.senderId !== userId) {
-    return <ActionSheet title="Message" actions={textActions} onClose={onClose} />;
+    return (
+      <PlayerActionsSheet
+        userId={message.senderId}
+        message={message}
+        actions={textActions}
+        onClose={onClose}
+      />
+    );
   }
   return (
     <ActionSheet
