@@ -1,3 +1,4 @@
+import { DEV_CONFIG } from '../devConfig.js';
 import { createFakeLinks } from './createFakeLinks.js';
 import { createFakeLocalNotifications } from './createFakeLocalNotifications.js';
 import { createFakeNetwork } from './createFakeNetwork.js';
@@ -9,11 +10,7 @@ export function createFakeServices() {
   const sharedItems = [];
   const copiedTexts = [];
   return {
-    config: {
-      termsUrl: 'https://example.com/terms',
-      privacyUrl: 'https://example.com/privacy',
-      supportEmail: 'support@example.com',
-    },
+    config: DEV_CONFIG,
     storage: createFakeStorage(),
     network: createFakeNetwork(),
     links: createFakeLinks(),

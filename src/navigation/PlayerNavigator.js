@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { Portal } from 'react-native-paper';
 import { awardRoutes } from '../features/awards/routes';
 import { bookingRoutes } from '../features/booking/routes';
+import { useChatCacheCleanup } from '../features/chat/hooks/useChatCacheCleanup';
 import { useOutboxSender } from '../features/chat/hooks/useOutboxSender';
 import { complexRoutes } from '../features/complexes/routes';
 import { usePendingInvite } from '../features/invites/hooks/usePendingInvite';
@@ -33,6 +34,7 @@ const PUSHED_SCREENS = {
 /** Rendered after the navigator, so that its effects can navigate. */
 function BackgroundTasks() {
   useOutboxSender();
+  useChatCacheCleanup();
   useNotificationEffects();
   usePendingInvite();
   return null;

@@ -7,6 +7,7 @@ import { ProfileUnavailableScreen } from '../features/auth/screens/ProfileUnavai
 import { SignInScreen } from '../features/auth/screens/SignInScreen';
 import { useInviteLinkListener } from '../features/invites/hooks/useInviteLinkListener';
 import { getUpcomingMatchesQuery } from '../features/matches/matchesApi';
+import { useNotificationCleanup } from '../features/notifications/hooks/useNotificationCleanup';
 import { useOwnProfile } from '../features/profile/hooks/useOwnProfile';
 import { CreateProfileScreen } from '../features/profile/screens/CreateProfileScreen';
 import { useIsOffline } from '../store/connectivitySlice';
@@ -43,6 +44,7 @@ export function RootNavigator({ navigationRef }) {
   const isSessionResolved = useSelector(state => state.session.isResolved);
   useAuthListener();
   useConnectivityMonitor(userId);
+  useNotificationCleanup(userId);
   useInviteLinkListener();
 
   if (!isSessionResolved) {

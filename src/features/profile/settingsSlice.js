@@ -7,6 +7,7 @@ const settingsSlice = createSlice({
   initialState: {
     appearance: 'system',
     isLocationEnabled: false,
+    hasPromptedForNotifications: false,
     areRemindersEnabled: true,
     areChatNotificationsEnabled: true,
   },

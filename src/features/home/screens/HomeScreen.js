@@ -1,26 +1,29 @@
-import { Button, Card, QueryFallback, Screen, TabHeader, Text } from '../../../components';
-import { useUpcomingMatches } from '../../matches/hooks/useUpcomingMatches';
-import { HomeEmptyState } from '../components/HomeEmptyState';
+import { getFirstName } from '@five-side/functions/domain';
+import moment from 'moment';
+import { Screen, TabHeader } from '../../../components';
+import { useNow } from '../../../hooks/useNow';
+import { RecentMatches } from '../../awards/components/RecentMatches';
+import { NotificationBell } from '../../notifications/components/NotificationBell';
+import { ManagerConsoleCard } from '../../profile/components/ManagerConsoleCard';
+import { useOwnProfile } from '../../profile/hooks/useOwnProfile';
+import { UpcomingMatches } from '../components/UpcomingMatches';
 
-export function HomeScreen({ navigation }) {
-  const query = useUpcomingMatches();
+export function HomeScreen() {
+  const { data: profile } = useOwnProfile();
+  const now = useNow();
   return (
-    <Screen header={<TabHeader title="Home" />}>
-      {query.data ? null : <QueryFallback query={query} />}
-      {query.joinedMatches.map(match => (
-        <Card
-          key={match.id}
-          label={`Open match at ${match.complexName}`}
-          onPress={() => navigation.navigate('MatchDetail', { matchId: match.id })}
-        >
-          <Text>{match.joinedIds.length} joined</Text>
-        </Card>
-      ))}
-      {query.data?.length === 0 ? (
-        <HomeEmptyState />
-      ) : (
-        <Button title="Book a match" onPress={() => navigation.navigate('Book')} />
-      )}
+    <Screen
+      header={
+        <TabHeader
+          title={`Hi, ${getFirstName(profile.displayName)}`}
+          subtitle={moment(now).format('dddd D MMMM')}
+          action={<NotificationBell />}
+        />
+      }
+    >
+      <ManagerConsoleCard />
+      <UpcomingMatches hasPastMatches={profile.playedMatchCount > 0} />
+      <RecentMatches />
     </Screen>
   );
 }

@@ -1,0 +1,26 @@
+import { formatCount, getRemainingCapacity } from '@five-side/functions/domain';
+import { StyleSheet } from 'react-native';
+import { Badge, Row, Text } from '../../../components';
+import { useHasUnreadChat } from '../../chat/hooks/useHasUnreadChat';
+
+function formatRemainingCapacity(match) {
+  const remainingCapacity = getRemainingCapacity(match);
+  return remainingCapacity > 0 ? `${formatCount(remainingCapacity, 'place')} left` : 'Full';
+}
+
+/** "7 joined · 3 places left", with the chat's unread mark. */
+export function JoinedSummary({ match, leading }) {
+  const hasUnreadChat = useHasUnreadChat(match.id);
+  return (
+    <Row gap="sm">
+      {leading}
+      <Text color="textMuted" style={styles.counts}>
+        <Text variant="button">{match.joinedIds.length} joined</Text> ·{' '}
+        {formatRemainingCapacity(match)}
+      </Text>
+      {hasUnreadChat ? <Badge icon="chat" text="New" /> : null}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ counts: { flex: 1 } });
