@@ -1,1 +1,3 @@
-export const inviteRoutes = {};
+import { InviteCodeScreen } from './screens/InviteCodeScreen';
+
+export const inviteRoutes = { InviteCode: InviteCodeScreen };

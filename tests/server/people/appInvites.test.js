@@ -1,3 +1,4 @@
+import { seedAppInvite } from '../../../dev/factories/appInvites.js';
 import {
   createId,
   createTestUser,
@@ -8,7 +9,7 @@ import {
 } from '../../../dev/factories/index.js';
 import { DAY_MS, HOUR_MS, LIMITS } from '../../../functions/src/domain/index.js';
 import { readDocument } from '../../support/database.js';
-import { readFriendship, seedAppInvite } from '../../support/people.js';
+import { readFriendship } from '../../support/people.js';
 import { expectDomainError, setUpTestServer } from '../../support/setUpTestServer.js';
 
 const { callFunction, clock, pushGateway } = setUpTestServer();

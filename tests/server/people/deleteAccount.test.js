@@ -1,5 +1,6 @@
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { seedAppInvite } from '../../../dev/factories/appInvites.js';
 import {
   createId,
   createTestUser,
@@ -15,7 +16,7 @@ import {
 import { MINUTE_MS } from '../../../functions/src/domain/index.js';
 import { createInboxPushGateway } from '../../../functions/src/notifications/createInboxPushGateway.js';
 import { readCollection, readDocument } from '../../support/database.js';
-import { seedAppInvite, seedChatMessage } from '../../support/people.js';
+import { seedChatMessage } from '../../support/people.js';
 import { expectDomainError, setUpTestServer } from '../../support/setUpTestServer.js';
 
 const { callFunction, clock, pushGateway } = setUpTestServer();

@@ -1,5 +1,5 @@
+import { seedAppInvite } from '../../../dev/factories/appInvites.js';
 import { createTestUser, seedComplex, seedMatch } from '../../../dev/factories/index.js';
-import { seedAppInvite } from '../../support/people.js';
 import { setUpTestServer } from '../../support/setUpTestServer.js';
 
 const { functions, clock } = setUpTestServer();
