@@ -1,8 +1,8 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { Column, EmptyState, LIST_PROPS, SearchField, SectionHeader } from '../../../components';
 import { SPACING } from '../../../theme';
-import { getCandidateSections } from '../inviteCandidates';
+import { useCandidateSections } from '../hooks/useCandidateSections';
 import { CandidateRow } from './CandidateRow';
 
 function CandidateSectionHeader({ section, selection }) {
@@ -32,10 +32,7 @@ function CandidateSectionHeader({ section, selection }) {
 /** The searchable list of the Invite picker. `notice` and `linkCard` scroll with it. */
 export function CandidateList({ candidates, selection, notice, linkCard }) {
   const [searchText, setSearchText] = useState('');
-  const sections = useMemo(
-    () => getCandidateSections(candidates, searchText),
-    [candidates, searchText],
-  );
+  const sections = useCandidateSections(candidates, searchText);
   const hasCandidates = candidates.length > 0;
 
   return (

@@ -5,6 +5,7 @@ import { Button, Column, ListRow, OfflineHint, Row } from '../../../components';
 import { getErrorReason } from '../../../errors/getErrorMessage';
 import { useMutation } from '../../../hooks/useMutation';
 import { useUserId } from '../../auth/hooks/useUserId';
+import { useNotificationPrompt } from '../../notifications/hooks/useNotificationPrompt';
 import { joinWaitlist, respondToInvitation } from '../matchesApi';
 import { WaitlistStatus } from './WaitlistStatus';
 
@@ -15,8 +16,10 @@ import { WaitlistStatus } from './WaitlistStatus';
 export function InvitationActions({ match, isCompact = false, onExit }) {
   const position = match.waitlistIds.indexOf(useUserId()) + 1;
   const [wasRejectedAsFull, setWasRejectedAsFull] = useState(false);
+  const promptForNotifications = useNotificationPrompt();
   const acceptance = useMutation(respondToInvitation, {
     successMessage: "You're in. See you on the pitch.",
+    onSuccess: () => promptForNotifications(),
     onError: error => {
       const isFull = getErrorReason(error) === 'match-full';
       setWasRejectedAsFull(isFull);
@@ -27,7 +30,7 @@ export function InvitationActions({ match, isCompact = false, onExit }) {
     successMessage: 'Invitation declined',
     onSuccess: onExit,
   });
-  const queueing = useMutation(joinWaitlist);
+  const queueing = useMutation(joinWaitlist, { onSuccess: () => promptForNotifications() });
 
   if (position > 0) {
     return <WaitlistStatus matchId={match.id} position={position} onExit={onExit} />;
