@@ -21,11 +21,13 @@ function writeBlock({ db, userId }, transaction, { slot, note, isPhoneBooking })
   });
   const noteReference = db.doc(`slotNotes/${slot.id}`);
   if (note || isPhoneBooking) {
-    const { complexId, businessDate } = slot;
     transaction.set(noteReference, {
       managerId: userId,
-      complexId,
-      businessDate,
+      complexId: slot.complexId,
+      pitchId: slot.pitchId,
+      businessDate: slot.businessDate,
+      startsAt: new Date(slot.startsAt),
+      endsAt: new Date(slot.endsAt),
       note: note ?? '',
       isPhoneBooking,
     });

@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import { number, string } from 'yup';
+import { mixed, number } from 'yup';
 import { createIntegerField, fromMinorUnits, toMinorUnits } from '../common/index.js';
 
 const MAX_PRICE = 10_000_000;
@@ -28,10 +28,9 @@ export function createCoordinateField(maxDegrees) {
     .max(maxDegrees, message);
 }
 
-/** A required string that `isValid` accepts. */
+/** A required string that `isValid` accepts. Inside an array, yup's `string` would cast its input. */
 export function createChoiceField(message, isValid) {
-  return string()
-    .strict()
+  return mixed(value => typeof value === 'string')
     .typeError(message)
     .required(message)
     .test({ message, skipAbsent: true, test: isValid });

@@ -27,6 +27,10 @@ export function countDailySlots(hours, slotDurationMinutes) {
   return Math.floor(getOpenMinutes(hours) / slotDurationMinutes);
 }
 
+export function countWeeklySlots({ weeklyHours, slotDurationMinutes }) {
+  return weeklyHours.reduce((sum, hours) => sum + countDailySlots(hours, slotDurationMinutes), 0);
+}
+
 /** Returns why one entry of `weeklyHours` is invalid, in the manager's words, or null. */
 export function getHoursErrorMessage(hours, weeklyHours) {
   const weekdayName = formatWeekday(hours.weekday);

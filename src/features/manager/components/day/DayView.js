@@ -1,0 +1,120 @@
+import { getCurrentBusinessDate, hasEnded } from '@five-side/functions/domain';
+import { useState } from 'react';
+import { FlatList } from 'react-native';
+import { Column, LIST_PROPS, QueryFallback, Screen } from '../../../../components';
+import { useNow } from '../../../../hooks/useNow';
+import { useDayEntries } from '../../hooks/useDayEntries';
+import { useSlotSelection } from '../../hooks/useSlotSelection';
+import { BlockSlotsSheet } from './BlockSlotsSheet';
+import { BookingSheet } from './BookingSheet';
+import { DayEmptyState } from './DayEmptyState';
+import { DayEntryRow } from './DayEntryRow';
+import { DayHeader } from './DayHeader';
+import { DaySkeleton } from './DaySkeleton';
+import { DaySummary } from './DaySummary';
+import { DayToolbar } from './DayToolbar';
+import { getEntryAction } from './getEntryAction';
+import { PitchFilter } from './PitchFilter';
+import { SelectionBar } from './SelectionBar';
+
+export function DayView({ complex, pitches }) {
+  const now = useNow();
+  const today = getCurrentBusinessDate(complex, now);
+  const [businessDate, setBusinessDate] = useState(today);
+  const [pitchId, setPitchId] = useState(null);
+  const [showsFreeSlots, setShowsFreeSlots] = useState(true);
+  const [openMatchId, setOpenMatchId] = useState(null);
+  const [entriesToBlock, setEntriesToBlock] = useState(null);
+  const { selectedIds, setSelectedIds, toggleSlot, endSelection } = useSlotSelection();
+  const { entries, queries } = useDayEntries({ complex, pitches, businessDate, pitchId });
+
+  const isUnsold = entry => entry.status === 'free' || entry.status === 'closed';
+  const visibleEntries = (entries ?? []).filter(
+    entry => !isUnsold(entry) || (showsFreeSlots && !hasEnded(entry, now)),
+  );
+  const selectableEntries = visibleEntries.filter(
+    entry => !entry.match && getEntryAction(entry, now),
+  );
+  const openEntry = entries?.find(entry => entry.id === openMatchId);
+
+  function selectDate(date) {
+    setBusinessDate(date);
+    endSelection();
+  }
+
+  const renderEntry = ({ item: entry }) => (
+    <DayEntryRow
+      entry={entry}
+      action={getEntryAction(entry, now)}
+      pitchName={pitches.find(({ id }) => id === entry.pitchId)?.name}
+      timezone={complex.timezone}
+      currency={complex.currency}
+      isSelected={selectedIds?.includes(entry.id)}
+      onToggle={toggleSlot}
+      onOpenMatch={setOpenMatchId}
+      onBlock={setEntriesToBlock}
+    />
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <DayHeader complex={complex} today={today} date={businessDate} onSelect={selectDate} />
+      }
+      footer={
+        selectedIds && (
+          <SelectionBar
+            entries={selectableEntries.filter(({ id }) => selectedIds.includes(id))}
+            onBlock={setEntriesToBlock}
+            onDone={endSelection}
+          />
+        )
+      }
+    >
+      <FlatList
+        {...LIST_PROPS}
+        key={businessDate}
+        data={visibleEntries}
+        renderItem={renderEntry}
+        ListHeaderComponent={
+          <Column gap="md">
+            <DaySummary entries={entries} currency={complex.currency} />
+            <PitchFilter pitches={pitches} pitchId={pitchId} onSelect={setPitchId} />
+            {entries?.length > 0 ? (
+              <DayToolbar
+                selectableIds={selectableEntries.map(({ id }) => id)}
+                selectedIds={selectedIds}
+                onSelect={setSelectedIds}
+                showsFreeSlots={showsFreeSlots}
+                onShowsFreeSlotsChange={setShowsFreeSlots}
+              />
+            ) : null}
+          </Column>
+        }
+        ListEmptyComponent={
+          entries ? (
+            <DayEmptyState
+              complex={complex}
+              businessDate={businessDate}
+              now={now}
+              hasSlots={entries.length > 0}
+            />
+          ) : (
+            <QueryFallback queries={queries} skeleton={<DaySkeleton />} />
+          )
+        }
+      />
+      {openEntry ? <BookingSheet entry={openEntry} onClose={() => setOpenMatchId(null)} /> : null}
+      {entriesToBlock ? (
+        <BlockSlotsSheet
+          entries={entriesToBlock}
+          complex={complex}
+          pitches={pitches}
+          onBlocked={endSelection}
+          onClose={() => setEntriesToBlock(null)}
+        />
+      ) : null}
+    </Screen>
+  );
+}
