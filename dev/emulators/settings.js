@@ -1,4 +1,5 @@
 export const PROJECT_ID = 'demo-fiveside';
+export const FIREBASE_OPTIONS = { projectId: PROJECT_ID, apiKey: 'demo-api-key' };
 
 /** `DEV_HOST` serves on another address of this computer, for a phone on the same network. */
 export const HOST = process.env.DEV_HOST ?? '127.0.0.1';

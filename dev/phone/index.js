@@ -4,15 +4,15 @@ import { name as appName } from '../../app.json';
 import App from '../../src/App.js';
 import { createDeviceServices } from '../../src/services/createDeviceServices.js';
 import { DEV_CONFIG } from '../devConfig.js';
-import { connectEmulators, EMULATOR_FIREBASE_OPTIONS } from '../emulators/connectEmulators.js';
-import { DEFAULT_PORTS, getPorts } from '../emulators/settings.js';
+import { connectEmulators } from '../emulators/connectEmulators.js';
+import { DEFAULT_PORTS, FIREBASE_OPTIONS, getPorts } from '../emulators/settings.js';
 import { createAccountChooser } from './createAccountChooser.js';
 
 // The emulators run on the computer that served this bundle.
 const metroUrl = new URL(NativeModules.SourceCode.getConstants().scriptURL);
 const { googleSignIn, AccountChooser } = createAccountChooser();
 const services = {
-  ...createDeviceServices(EMULATOR_FIREBASE_OPTIONS),
+  ...createDeviceServices(FIREBASE_OPTIONS),
   config: DEV_CONFIG,
   googleSignIn,
 };

@@ -9,6 +9,10 @@ export function createPreviewNotifications(device) {
 
   return {
     requestPermission: async () => isGranted(),
+    hasPermission: async () => isGranted(),
+    async openSettings() {
+      device.addEntry({ kind: 'opened', body: 'Notification settings' });
+    },
     async display(content) {
       if (isGranted()) {
         device.addEntry({ kind: 'notification', ...content });

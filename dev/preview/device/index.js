@@ -4,8 +4,8 @@ import { browserSessionPersistence } from 'firebase/auth';
 import { AppRegistry } from 'react-native';
 import { signInWithGoogleToken } from '../../../src/features/auth/authApi.js';
 import { createFirebaseClient } from '../../../src/services/createFirebaseClient.js';
-import { connectEmulators, EMULATOR_FIREBASE_OPTIONS } from '../../emulators/connectEmulators.js';
-import { DEFAULT_PORTS, getPorts } from '../../emulators/settings.js';
+import { connectEmulators } from '../../emulators/connectEmulators.js';
+import { DEFAULT_PORTS, FIREBASE_OPTIONS, getPorts } from '../../emulators/settings.js';
 import { createFakeIdToken } from '../../fakes/createFakeIdToken.js';
 import { parseLaunchOptions } from '../launchOptions.js';
 import { createDevice } from './createDevice.js';
@@ -20,7 +20,7 @@ Object.assign(window, { device, navigationRef });
 async function startApp() {
   // Named after the account, so that each account keeps its own session.
   const firebase = createFirebaseClient({
-    options: EMULATOR_FIREBASE_OPTIONS,
+    options: FIREBASE_OPTIONS,
     persistence: browserSessionPersistence,
     name: account.id,
   });
