@@ -1,9 +1,7 @@
-import { runMatchTransaction } from '../lifecycle/runMatchTransaction.js';
+import { runMatchTransaction } from '../matches/runMatchTransaction.js';
 import { applyResultsIfDue } from './applyResultsIfDue.js';
 
 /** Runs `applyResultsIfDue` in its own transaction. Safe to repeat, and for a match in any state. */
 export function computeResultsIfDue(context, matchId) {
-  return runMatchTransaction(context, matchId, (scope, match) =>
-    applyResultsIfDue(scope, { match, now: context.clock.now() }),
-  );
+  return runMatchTransaction(context, matchId, applyResultsIfDue);
 }
