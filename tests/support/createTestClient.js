@@ -9,9 +9,12 @@ import { signInWithGoogleToken } from '../../src/features/auth/authApi.js';
 import { createFirebaseClient } from '../../src/services/createFirebaseClient.js';
 
 /** Returns a Firebase client on the emulators, signed in as `user` unless that is null. */
-export async function createTestClient(user, { ports = getPorts() } = {}) {
+export async function createTestClient(
+  user,
+  { ports = getPorts(), projectId = FIREBASE_OPTIONS.projectId } = {},
+) {
   const firebase = createFirebaseClient({
-    options: FIREBASE_OPTIONS,
+    options: { ...FIREBASE_OPTIONS, projectId },
     persistence: inMemoryPersistence,
     name: createId(),
   });

@@ -1,12 +1,7 @@
-import { formatCount, getRemainingCapacity } from '@five-side/functions/domain';
+import { formatPlacesLeft, getRemainingCapacity } from '@five-side/functions/domain';
 import { StyleSheet } from 'react-native';
 import { Badge, Row, Text } from '../../../components';
 import { useHasUnreadChat } from '../../chat/hooks/useHasUnreadChat';
-
-function formatRemainingCapacity(match) {
-  const remainingCapacity = getRemainingCapacity(match);
-  return remainingCapacity > 0 ? `${formatCount(remainingCapacity, 'place')} left` : 'Full';
-}
 
 /** "7 joined · 3 places left", with the chat's unread mark. */
 export function JoinedSummary({ match, leading }) {
@@ -16,7 +11,7 @@ export function JoinedSummary({ match, leading }) {
       {leading}
       <Text color="textMuted" style={styles.counts}>
         <Text variant="button">{match.joinedIds.length} joined</Text> ·{' '}
-        {formatRemainingCapacity(match)}
+        {formatPlacesLeft(getRemainingCapacity(match))}
       </Text>
       {hasUnreadChat ? <Badge icon="chat" text="New" /> : null}
     </Row>

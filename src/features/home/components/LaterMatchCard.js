@@ -25,7 +25,7 @@ export function LaterMatchCard({ match, onPress }) {
         <Column gap="xs" isFlexible>
           <View>
             <Text variant="rowTitle" numberOfLines={2}>
-              {match.title ?? match.complexName}
+              {match.title || match.complexName}
             </Text>
             <Text variant="caption" color="textMuted" numberOfLines={2}>
               {formatTime(startsAt, timezone)} · {match.title ? match.complexName : match.pitchName}

@@ -23,7 +23,7 @@ export function NextMatchCard({ match, onPress }) {
   return (
     <Card isFlush label={getMatchCardLabel(match)} onPress={onPress}>
       <MatchBanner
-        overline={match.title ?? 'Next match'}
+        overline={match.title || 'Next match'}
         badgeText={getTimingText(match, now)}
         title={formatInTimezone(match.startsAt, match.timezone, 'ddd HH:mm')}
         subtitle={`${match.complexName} · ${match.pitchName}`}
