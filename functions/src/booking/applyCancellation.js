@@ -28,7 +28,8 @@ async function writeCancellation({ db, transaction }, { match, cancellationReaso
     isNoShow,
   });
   transaction.update(db.doc(`bookings/${match.id}`), { status: 'cancelled' });
-  return releaseSlot(scope, { slot, complex, pitch });
+  const { isDeleted } = releaseSlot(scope, { slot, complex, pitch });
+  return { match, deletedSlot: isDeleted ? slot : null };
 }
 
 /**
@@ -48,24 +49,22 @@ export async function applyCancellation(
     if (match.state === 'cancelled') {
       return null;
     }
-    const release = await writeCancellation(
-      { db, transaction },
-      { match, cancellationReason, now },
-    );
-    return { match, isSlotDeleted: release.isDeleted };
+    return writeCancellation({ db, transaction }, { match, cancellationReason, now });
   });
   if (!cancellation) {
     return;
   }
 
-  const { match, isSlotDeleted } = cancellation;
+  const { match, deletedSlot } = cancellation;
   const type = NOTIFICATION_TYPES.matchCancelled;
   await sendPushes(context, createMatchPushes(match.memberIds, { type, match, actorId }));
-  if (isSlotDeleted) {
+  if (deletedSlot) {
     await regenerateSlots(context, {
       complexId: match.complexId,
       pitchIds: [match.pitchId],
-      businessDates: [-1, 0, 1].map(dayCount => addCalendarDays(match.businessDate, dayCount)),
+      businessDates: [-1, 0, 1].map(dayCount =>
+        addCalendarDays(deletedSlot.businessDate, dayCount),
+      ),
     });
   }
 }

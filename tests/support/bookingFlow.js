@@ -1,0 +1,20 @@
+import { formatCalendarDate, formatTime } from '../../functions/src/domain/index.js';
+
+/** Returns the label of a tile in the grid of a complex in Paris. */
+export function getSlotLabel({ pitch, slot }, status = 'free') {
+  return `${pitch.name}, ${formatTime(slot.startsAt, 'Europe/Paris')}, ${status}`;
+}
+
+/** Goes from Home to the grid that holds `slot`. It searches, as tests share one complex list. */
+export async function openSlotGrid(app, { complex, slot }) {
+  await app.press('Book a match');
+  await app.type('Search by name or city', complex.name);
+  await app.press(new RegExp(`^${complex.name},`));
+  await app.press(formatCalendarDate(slot.businessDate, 'dddd D MMMM'));
+}
+
+export async function openBookingConfirm(app, bookableSlot) {
+  await openSlotGrid(app, bookableSlot);
+  await app.press(getSlotLabel(bookableSlot));
+  await app.findByText('Confirm booking');
+}
