@@ -1,4 +1,4 @@
-import { FieldValue } from 'firebase-admin/firestore';
+import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
 import { getAccountReferences, parseActiveProfile } from '../core/activeProfile.js';
 import { createCallable } from '../core/createCallable.js';
 import { parseRequiredSnapshot, parseSnapshot } from '../core/documents.js';
@@ -14,7 +14,9 @@ import {
 import { getPointsByUserId, writeLedgerEntry } from '../loyalty/loyaltyLedger.js';
 import { writeBooking } from './writeBooking.js';
 
-const GRPC_FAILED_PRECONDITION = 9;
+// FAILED_PRECONDITION: the slot changed before the commit. INVALID_ARGUMENT: contention closed the
+// transaction during a read, which the SDK does not always retry.
+const RETRYABLE_GRPC_CODES = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.INVALID_ARGUMENT];
 const MAX_ATTEMPT_COUNT = 3;
 
 async function countActiveBookings({ db, userId }, complexId) {
@@ -105,15 +107,14 @@ async function bookSlot(context, input) {
       await context.db.runTransaction(transaction => applyBooking(context, transaction, input));
       return { matchId: input.matchId };
     } catch (error) {
-      // The slot changed before the commit. The next attempt reads it again and names the cause.
-      if (error.code !== GRPC_FAILED_PRECONDITION) {
+      if (!RETRYABLE_GRPC_CODES.includes(error.code)) {
         throw error;
       }
     }
   }
   throw new DomainError(
     'transaction-aborted',
-    `slot ${input.slotId} changed during each of ${MAX_ATTEMPT_COUNT} attempts`,
+    `booking slotId ${input.slotId} met contention in each of ${MAX_ATTEMPT_COUNT} attempts`,
   );
 }
 

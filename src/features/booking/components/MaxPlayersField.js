@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { Card, Column, Row, Stepper, Text } from '../../../components';
 import { SPACING } from '../../../theme';
 
-export function MaxPlayersField({ control, price, currency }) {
+export function MaxPlayersField({ control, price, currency, minPlayers = LIMITS.minPlayers }) {
   const { field } = useController({ control, name: 'maxPlayers' });
-  const { minPlayers, maxPlayers } = LIMITS;
+  const { maxPlayers } = LIMITS;
   const [largestShare] = getCostShares(price, field.value);
   const shareText = price > 0 ? ` · ${formatPrice(largestShare, currency)}\u00a0each` : '';
   return (

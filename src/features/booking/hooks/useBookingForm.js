@@ -5,17 +5,18 @@ import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { getErrorReason } from '../../../errors/getErrorMessage';
 import { useMutation } from '../../../hooks/useMutation';
-import { useServices } from '../../../services/ServicesContext';
-import { bookSlot, createMatchId } from '../bookingApi';
+import { useNewDocumentId } from '../../../hooks/useNewDocumentId';
+import { useNotificationPrompt } from '../../notifications/hooks/useNotificationPrompt';
+import { bookSlot } from '../bookingApi';
 
 const SLOT_ERROR_REASONS = ['slot-unavailable', 'slot-started', 'not-found'];
 
 /** Takes Booking confirm's route params. It books the slot, and leaves for the next screen. */
 export function useBookingForm({ slot, replayOfMatchId, formValues }) {
   const navigation = useNavigation();
-  const { firebase } = useServices();
+  const promptForNotifications = useNotificationPrompt();
   // One id for every attempt, so that a retry after a lost reply returns the same match.
-  const [matchId] = useState(() => createMatchId(firebase));
+  const matchId = useNewDocumentId('matches');
   const [isReplyLost, setIsReplyLost] = useState(false);
   const [price, setPrice] = useState(slot.price);
   const [nextScreen, setNextScreen] = useState(null);
@@ -37,7 +38,10 @@ export function useBookingForm({ slot, replayOfMatchId, formValues }) {
   }
 
   const { mutate, isPending } = useMutation(bookSlot, {
-    onSuccess: () => setNextScreen('InvitePicker'),
+    onSuccess: () => {
+      setNextScreen('InvitePicker');
+      promptForNotifications();
+    },
     onError: handleError,
   });
 
