@@ -18,7 +18,7 @@ function startPhoneMetro() {
       ...['react-native', 'start', '--no-interactive'],
       ...['--host', HOST, '--port', String(getPorts().metro)],
     ],
-    readyPattern: /Dev server ready/,
+    readyPattern: /Welcome to Metro/,
     logPattern: /error/i,
   });
 }

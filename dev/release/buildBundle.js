@@ -5,7 +5,6 @@ import { execa } from 'execa';
 const HERMESC_BY_HOST = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
 };
 
 /** Builds a platform's release bundle and bytecode. Returns their sizes and the bundled files. */

@@ -143,6 +143,7 @@ select {
   width: 100%;
   min-width: 0;
   font-family: inherit;
+  text-overflow: ellipsis;
 }
 
 button,

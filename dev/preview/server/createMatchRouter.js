@@ -5,17 +5,19 @@ import { getCalendarDate, MINUTE_MS } from '../../../functions/src/domain/index.
 import { runScheduledJob } from '../../emulators/runScheduledJob.js';
 import { MATCH_MOVES } from '../matchMoves.js';
 
+const STATES = ['upcoming', 'played'];
 const ROUNDING_MS = 5 * MINUTE_MS;
 
 async function listOpenMatches(userId) {
-  const snapshot = await getFirestore()
-    .collection('matches')
-    .where('state', 'in', ['upcoming', 'played'])
-    .get();
+  const snapshot = await getFirestore().collection('matches').where('state', 'in', STATES).get();
   return snapshot.docs
     .map(parseSnapshot)
     .filter(match => [...match.memberIds, match.managerId].includes(userId))
-    .sort((first, second) => first.startsAt - second.startsAt);
+    .sort(
+      (first, second) =>
+        STATES.indexOf(first.state) - STATES.indexOf(second.state) ||
+        first.startsAt - second.startsAt,
+    );
 }
 
 /** Shifts the match's timestamps. Its slot stays where it was booked, so no slots overlap. */

@@ -12,6 +12,7 @@ function resolveRequest(context, moduleName, platform) {
 
 export function createWebMetroConfig() {
   return mergeConfig(phoneConfig, {
+    watchFolders: [phoneConfig.projectRoot],
     reporter: { update() {} },
     resolver: {
       platforms: ['web'],
