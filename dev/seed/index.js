@@ -1,3 +1,4 @@
+import { seedAppInvites } from './seedAppInvites.js';
 import { seedComplexes } from './seedComplexes.js';
 import { seedMatches } from './seedMatches.js';
 import { seedMessages } from './seedMessages.js';
@@ -10,5 +11,9 @@ export async function seedDatabase({ now = Date.now() } = {}) {
   const [venues] = await Promise.all([seedComplexes(), seedPeople()]);
   await seedSlots(venues, now);
   const matchById = await seedMatches(venues, now);
-  await Promise.all([seedMessages(matchById.next, now), seedNotifications(matchById, now)]);
+  await Promise.all([
+    seedMessages(matchById.next, now),
+    seedNotifications(matchById, now),
+    seedAppInvites(matchById, now),
+  ]);
 }
