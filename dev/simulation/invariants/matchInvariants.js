@@ -1,3 +1,4 @@
+import { NOTIFICATION_TYPES } from '../../../functions/src/domain/index.js';
 import { countOccurrences, findDifferences, groupBy, mapValuesById } from './collections.js';
 
 const BOOKING_STATUS_BY_STATE = {
@@ -8,6 +9,9 @@ const BOOKING_STATUS_BY_STATE = {
 };
 
 const FIELD_BY_STATUS = { joined: 'joinedIds', invited: 'invitedIds', waitlisted: 'waitlistIds' };
+
+const { matchCancelled, votingOpened, resultsReady, freeGameEarned } = NOTIFICATION_TYPES;
+const ONCE_PER_MATCH_TYPES = [matchCancelled, votingOpened, resultsReady, freeGameEarned];
 
 function formatIds(ids) {
   return `[${[...ids].sort()}]`;
@@ -51,6 +55,17 @@ export function checkOrganisers({ matches }) {
     .map(match => `organiserId of ${match.id} (${match.organiserId}) is not in joinedIds`);
 }
 
+export function checkDeletedMembers({ matches, profiles }) {
+  const userIds = new Set(profiles.map(profile => profile.id));
+  return matches
+    .filter(match => match.state === 'upcoming')
+    .flatMap(({ id, memberIds }) =>
+      memberIds
+        .filter(userId => !userIds.has(userId))
+        .map(userId => `memberIds of upcoming match ${id} has deleted user ${userId}`),
+    );
+}
+
 export function checkBookings({ matches, bookings }) {
   return findDifferences(
     'booking status/organiserId',
@@ -65,4 +80,14 @@ export function checkMessages({ messages, acknowledgedMessageBodies = [] }) {
   return acknowledgedMessageBodies
     .filter(body => countByBody.get(body) !== 1)
     .map(body => `message "${body}" exists ${countByBody.get(body) ?? 0} times, expected 1`);
+}
+
+/** Retries and repeated triggers must not repeat a push about something that happens once. */
+export function checkPushes({ sentPushes = [] }) {
+  const keys = sentPushes
+    .filter(push => ONCE_PER_MATCH_TYPES.includes(push.type))
+    .map(({ type, matchId, userId }) => `${type} for ${matchId} to ${userId}`);
+  return [...countOccurrences(keys)]
+    .filter(([, count]) => count > 1)
+    .map(([key, count]) => `push ${key} was sent ${count} times, expected 1`);
 }

@@ -62,12 +62,14 @@ describe('findInvariantViolations', () => {
     ['invitedIds', copy => findMatch(copy, 'next').invitedIds.pop()],
     ['memberIds', copy => findMatch(copy, 'next').memberIds.pop()],
     ['is not in joinedIds', copy => findMatch(copy, 'next').joinedIds.shift()],
+    ['has deleted user', copy => (copy.profiles = [])],
     ['booking status', ({ bookings }) => bookings.pop()],
     ['points', ({ loyaltyLedger }) => loyaltyLedger.pop()],
     ['matchesTogether', ({ communityLinks }) => communityLinks.pop()],
     ['playedMatchCount', ({ profiles }) => (profiles[0].playedMatchCount += 1)],
     ['awardCounts.boss', ({ profiles }) => (profiles[0].awardCounts.boss += 1)],
     ['exists 0 times', copy => (copy.acknowledgedMessageBodies = ['lost'])],
+    ['was sent 2 times', copy => (copy.sentPushes = Array(2).fill({ type: 'resultsReady' }))],
   ])('reports "%s" for a corrupted state', (expectedText, corruptState) => {
     const copy = structuredClone(state);
     corruptState(copy);
