@@ -1,4 +1,3 @@
-import { createCallable } from '../core/createCallable.js';
 import {
   assertMatchNotCancelled,
   DomainError,
@@ -6,13 +5,14 @@ import {
   isPlayedOrClosed,
   matchIdSchema,
 } from '../domain/index.js';
+import { createManagerCallable } from '../manager/managerAccess.js';
 import { runMatchTransaction } from '../matches/runMatchTransaction.js';
 import { applyPlayedTransition } from './applyPlayedTransition.js';
 
 function markMatchPlayed(context, { matchId }) {
-  const { userId, profile } = context;
+  const { userId } = context;
   return runMatchTransaction(context, matchId, (scope, { match, now }) => {
-    if (profile.role !== 'manager' || match.managerId !== userId) {
+    if (match.managerId !== userId) {
       throw new DomainError('permission-denied', `user ${userId} does not manage match ${matchId}`);
     }
     assertMatchNotCancelled(match);
@@ -30,5 +30,5 @@ function markMatchPlayed(context, { matchId }) {
 }
 
 export function createMarkMatchPlayed(dependencies) {
-  return createCallable(dependencies, { schema: matchIdSchema, handler: markMatchPlayed });
+  return createManagerCallable(dependencies, { schema: matchIdSchema, handler: markMatchPlayed });
 }

@@ -1,10 +1,13 @@
 import { formatInTimezone, getClosingTime } from '@five-side/functions/domain';
+import { getMatchTitle } from '../matches/matchText';
+import { TEAM_NAMES } from '../matches/teamNames';
 import { AWARD_DETAILS } from './awardDetails';
 
 export const NO_WINNER_TEXT = 'No winner';
 
-export function getMatchTitle({ title, startsAt, timezone }) {
-  return title || `${formatInTimezone(startsAt, timezone, 'dddd')} match`;
+/** An untitled match already has its complex in `getMatchTitle`, so its pitch is named instead. */
+export function getVenueName({ title, complexName, pitchName }) {
+  return title ? complexName : pitchName;
 }
 
 /** Returns "Friday, 20:00". Voting lasts less than a week, so the weekday is unambiguous. */
@@ -26,8 +29,8 @@ export function formatWonAwards(wonAwards) {
     : `You won ${wonAwards.length} awards`;
 }
 
-export function formatMatchDateAndVenue({ startsAt, timezone, complexName }) {
-  return `${formatInTimezone(startsAt, timezone, 'D MMM YYYY')} · ${complexName}`;
+export function formatMatchDateAndVenue(match) {
+  return `${formatInTimezone(match.startsAt, match.timezone, 'D MMM YYYY')} · ${getVenueName(match)}`;
 }
 
 /** Returns the poster's content as plain text. `results` comes from `useAwardResults`. */
@@ -35,7 +38,7 @@ export function formatResults(match, results) {
   const { score } = match;
   return [
     `${getMatchTitle(match)} · ${formatMatchDateAndVenue(match)}`,
-    ...(score ? [`Yellow ${score.home} – ${score.away} Black`] : []),
+    ...(score ? [`${TEAM_NAMES.home} ${score.home} – ${score.away} ${TEAM_NAMES.away}`] : []),
     ...results.map(
       ({ award, winner }) =>
         `${AWARD_DETAILS[award].title}: ${winner?.displayName ?? NO_WINNER_TEXT}`,

@@ -2,7 +2,8 @@ import { formatPastDate, getWonAwards } from '@five-side/functions/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useUserId } from '../../auth/hooks/useUserId';
-import { formatWonAwards, getMatchTitle } from '../awardTexts';
+import { getMatchTitle } from '../../matches/matchText';
+import { formatWonAwards, getVenueName } from '../awardTexts';
 import { MatchActionCard } from './MatchActionCard';
 import { ReplayButton } from './ReplayButton';
 
@@ -15,7 +16,7 @@ export const PastMatchCard = memo(function PastMatchCard({ match }) {
     <MatchActionCard
       title={title}
       label={`Open ${title}, ${date}`}
-      subtitle={`${date} · ${formatWonAwards(wonAwards) ?? match.complexName}`}
+      subtitle={`${date} · ${formatWonAwards(wonAwards) ?? getVenueName(match)}`}
       onPress={() => navigation.navigate('MatchDetail', { matchId: match.id })}
       action={<ReplayButton match={match} isCompact />}
     />

@@ -1,7 +1,7 @@
 import { formatPastDate } from '@five-side/functions/domain';
 import { Button } from '../../../components';
 import { useReplay } from '../../booking/hooks/useReplay';
-import { getMatchTitle } from '../awardTexts';
+import { getMatchTitle } from '../../matches/matchText';
 
 export function ReplayButton({ match, ...buttonProps }) {
   const { startReplay, isPending } = useReplay();

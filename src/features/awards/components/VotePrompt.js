@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../../components';
-import { formatClosingTime, getMatchTitle } from '../awardTexts';
+import { getMatchTitle } from '../../matches/matchText';
+import { formatClosingTime } from '../awardTexts';
 import { useVotingStatus } from '../hooks/useVotingStatus';
 import { MatchActionCard } from './MatchActionCard';
 

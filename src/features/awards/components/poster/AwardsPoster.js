@@ -1,6 +1,7 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { POSTER_COLORS } from '../../../../theme/posterColors';
-import { formatMatchDateAndVenue, getMatchTitle } from '../../awardTexts';
+import { getMatchTitle } from '../../../matches/matchText';
+import { formatMatchDateAndVenue } from '../../awardTexts';
 import { PosterBackdrop } from './PosterBackdrop';
 import { PosterLabel } from './PosterLabel';
 import { POSTER_SIZE, PosterScaleContext } from './posterMetrics';

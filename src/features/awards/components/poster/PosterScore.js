@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Row } from '../../../../components';
 import { RADII } from '../../../../theme';
 import { POSTER_COLORS } from '../../../../theme/posterColors';
+import { TEAM_NAMES } from '../../../matches/teamNames';
 import { usePosterScale } from './posterMetrics';
 import { PosterText } from './PosterText';
 
@@ -17,13 +18,13 @@ export function PosterScore({ score }) {
   return (
     <Row style={[styles.pill, scaledStyle]}>
       <PosterText size={11} font="semiBold" color="gold">
-        Yellow
+        {TEAM_NAMES.home}
       </PosterText>
       <PosterText size={15} font="extraBold">
         {`${score.home} – ${score.away}`}
       </PosterText>
       <PosterText size={11} font="semiBold" color="textMuted">
-        Black
+        {TEAM_NAMES.away}
       </PosterText>
     </Row>
   );
