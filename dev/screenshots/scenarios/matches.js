@@ -62,7 +62,7 @@ export default [
     name: 'detail',
     async steps({ page, navigate, capture, goOffline }) {
       await navigate('MatchDetail', { matchId: 'next' });
-      await waitForText(page, 'Brought by Ines');
+      await waitForText(page, 'Brought by Inés');
       await capture();
       await getButton(page, 'Match options').click();
       await capture('menu');
@@ -70,7 +70,7 @@ export default [
       await page.getByRole('radio').first().click();
       await capture('handover');
       await getButton(page, 'Close').click();
-      await getButton(page, /^Ines/).click();
+      await getButton(page, /^Inés/).click();
       await getButton(page, 'Remove from match').click();
       await capture('remove');
       await getButton(page, 'Not now').click();
@@ -141,7 +141,7 @@ export default [
       await capture('score');
     },
   },
-  createDetailScenario('detail-closed', { matchId: 'results', expectedText: 'Brought by Ines' }),
+  createDetailScenario('detail-closed', { matchId: 'results', expectedText: 'Brought by Inés' }),
   createDetailScenario('detail-cancelled', {
     expectedText: 'Brought by you',
     setUp: createMatchSetUp(() => ({ state: 'cancelled', cancellationReason: 'Flooded pitch' })),

@@ -7,11 +7,13 @@ import { formatCostShares } from '../matchText';
 
 export function CostShare({ match }) {
   const { price, currency, joinedIds } = match;
-  const ownShare = getCostShares(price, joinedIds.length)[joinedIds.indexOf(useUserId())];
+  const shares = getCostShares(price, joinedIds.length);
+  const ownShare = shares[joinedIds.indexOf(useUserId())];
+  const showsOwnShare = ownShare !== undefined && shares[0] !== shares.at(-1);
   return (
     <Row gap="xs" isSpread canWrap style={styles.row}>
       <Text variant="label">
-        {ownShare === undefined ? 'Cost so far' : `Your share ${formatPrice(ownShare, currency)}`}
+        {showsOwnShare ? `Your share ${formatPrice(ownShare, currency)}` : 'Cost per player'}
       </Text>
       <Text color="textMuted">{formatCostShares(match)}</Text>
     </Row>

@@ -1,6 +1,12 @@
-import { getRosterStatus, isPlayedOrClosed, isRosterOpen } from '@five-side/functions/domain';
+import {
+  getRosterStatus,
+  hasResults,
+  isPlayedOrClosed,
+  isRosterOpen,
+} from '@five-side/functions/domain';
 import { useNavigation } from '@react-navigation/native';
-import { ActionBar, Button, Column } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { ActionBar, Button, Column, Row } from '../../../components';
 import { useUserId } from '../../auth/hooks/useUserId';
 import { useReplay } from '../../booking/hooks/useReplay';
 import { useInviteLink } from '../../invites/hooks/useInviteLink';
@@ -12,23 +18,25 @@ function BringFriendsBar({ matchId }) {
   const { shareLink, isPending } = useInviteLink(matchId);
   return (
     <ActionBar offlineAction="invite players">
-      <Button
-        title="Link"
-        label="Share match link"
-        icon="link-variant"
-        variant="secondary"
-        requiresConnection
-        isLoading={isPending}
-        onPress={shareLink}
-      />
-      <Column isFlexible>
+      <Row gap="sm" canWrap style={styles.row}>
+        <Button
+          title="Link"
+          label="Share match link"
+          icon="link-variant"
+          variant="secondary"
+          requiresConnection
+          isLoading={isPending}
+          onPress={shareLink}
+          style={styles.secondary}
+        />
         <Button
           title="Bring friends"
           icon="account-plus"
           requiresConnection
           onPress={() => navigation.navigate('InvitePicker', { matchId })}
+          style={styles.primary}
         />
-      </Column>
+      </Row>
     </ActionBar>
   );
 }
@@ -41,6 +49,7 @@ function ReplayBar({ match }) {
         <Button
           title="Replay"
           icon="replay"
+          variant={hasResults(match) ? 'primary' : 'secondary'}
           requiresConnection
           isLoading={isPending}
           onPress={() => startReplay(match)}
@@ -71,3 +80,9 @@ export function MatchActionBar({ match, now }) {
     </ActionBar>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flex: 1 },
+  secondary: { flexGrow: 1 },
+  primary: { flexGrow: 12 },
+});

@@ -34,19 +34,18 @@ export function RosterTree({ match, onPlayerPress }) {
   ));
 }
 
-const useStyles = createStylesHook(({ colors, isDark }) => {
+const useStyles = createStylesHook(({ colors }) => {
   const line = {
     position: 'absolute',
     top: 0,
     left: (SIZES.avatar - LINE_WIDTH) / 2,
     borderLeftWidth: LINE_WIDTH,
-    // The dark border colour is translucent, and would show where the lines overlap.
-    borderColor: isDark ? colors.surfaceInset : colors.border,
+    borderColor: colors.controlBorder,
   };
   return {
     row: { flexDirection: 'row' },
     player: { flex: 1 },
-    indent: { width: INDENT_WIDTH },
+    indent: { width: INDENT_WIDTH, opacity: 0.35 },
     line: { ...line, bottom: 0 },
     connector: {
       ...line,

@@ -1,6 +1,6 @@
 import { MAX_GOALS } from '@five-side/functions/domain';
 import { useState } from 'react';
-import { BottomSheet, Button, ListRow, OfflineHint, Stepper } from '../../../components';
+import { BottomSheet, Button, OfflineHint, Row, Stepper, Text } from '../../../components';
 import { useMutation } from '../../../hooks/useMutation';
 import { recordScore } from '../matchesApi';
 import { TEAM_NAMES } from '../teamNames';
@@ -16,20 +16,19 @@ export function ScoreSheet({ match, onClose }) {
   return (
     <BottomSheet title="Final score" subtitle="It shows on the results." onClose={onClose}>
       {Object.entries(TEAM_NAMES).map(([side, name]) => (
-        <ListRow
-          key={side}
-          title={name}
-          leading={<TeamShirt side={side} />}
-          action={
-            <Stepper
-              label={`${name} goals`}
-              value={score[side]}
-              min={0}
-              max={MAX_GOALS}
-              onChange={goalCount => setScore({ ...score, [side]: goalCount })}
-            />
-          }
-        />
+        <Row key={side} isSpread canWrap>
+          <Row>
+            <TeamShirt side={side} />
+            <Text variant="rowTitle">{name}</Text>
+          </Row>
+          <Stepper
+            label={`${name} goals`}
+            value={score[side]}
+            min={0}
+            max={MAX_GOALS}
+            onChange={goalCount => setScore({ ...score, [side]: goalCount })}
+          />
+        </Row>
       ))}
       <OfflineHint action="save the score" />
       <Button

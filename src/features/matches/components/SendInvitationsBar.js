@@ -29,7 +29,7 @@ export function SendInvitationsBar({ match, userIds, canSkip, onDone }) {
             {`A match can have ${LIMITS.maxOpenInvitations} unanswered invitations. Untick ${formatCount(excessCount, 'player')}.`}
           </Text>
         ) : null}
-        <Row>
+        <Row gap="sm" canWrap>
           {hasSelection ? <AvatarStack userIds={userIds} /> : null}
           <Button
             title={
@@ -49,4 +49,4 @@ export function SendInvitationsBar({ match, userIds, canSkip, onDone }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 } });

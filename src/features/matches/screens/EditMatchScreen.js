@@ -1,22 +1,20 @@
-import { getMinimumCapacity, LIMITS, updateMatchSchema } from '@five-side/functions/domain';
+import { getMinimumCapacity, updateMatchSchema } from '@five-side/functions/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import {
   ActionBar,
   Button,
-  Card,
   Column,
   DiscardChangesGuard,
   FormTextField,
-  ListRow,
   Notice,
   Screen,
   StackHeader,
-  Stepper,
 } from '../../../components';
 import { useMutation } from '../../../hooks/useMutation';
+import { MaxPlayersField } from '../../booking/components/MaxPlayersField';
 import { MatchLoader } from '../components/MatchLoader';
 import { updateMatch } from '../matchesApi';
 
@@ -29,7 +27,6 @@ function EditMatch({ match }) {
     resolver: yupResolver(updateMatchSchema),
     defaultValues: { matchId: match.id, title: match.title ?? '', maxPlayers: match.maxPlayers },
   });
-  const { field: maxPlayers } = useController({ control, name: 'maxPlayers' });
   const { mutate, isPending } = useMutation(updateMatch, {
     successMessage: 'Match updated',
     onSuccess: () => setIsSaved(true),
@@ -65,21 +62,12 @@ function EditMatch({ match }) {
         placeholder="Optional"
         enterKeyHint="done"
       />
-      <Card>
-        <ListRow
-          title="Max players"
-          subtitle={`${match.joinedIds.length} joined so far`}
-          action={
-            <Stepper
-              label="max players"
-              value={maxPlayers.value}
-              min={getMinimumCapacity(match)}
-              max={LIMITS.maxPlayers}
-              onChange={maxPlayers.onChange}
-            />
-          }
-        />
-      </Card>
+      <MaxPlayersField
+        control={control}
+        price={match.price}
+        currency={match.currency}
+        minPlayers={getMinimumCapacity(match)}
+      />
       {match.waitlistIds.length > 0 ? (
         <Notice message="New places go to the waiting list first, in order." />
       ) : null}
