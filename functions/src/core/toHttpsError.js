@@ -1,7 +1,6 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import { DomainError } from '../domain/index.js';
-
-const GRPC_ABORTED = 10;
 
 const CODE_BY_REASON = {
   'invalid-input': 'invalid-argument',
@@ -10,9 +9,13 @@ const CODE_BY_REASON = {
   'rate-limited': 'resource-exhausted',
 };
 
-/** True when a transaction used up its retries under contention. */
+/** True when a transaction used up its retries under contention, or expired waiting for a lock. */
 export function isTransactionAborted(error) {
-  return error.code === GRPC_ABORTED;
+  return (
+    error.code === GrpcStatus.ABORTED ||
+    (error.code === GrpcStatus.INVALID_ARGUMENT &&
+      error.message.includes('Transaction is invalid or closed'))
+  );
 }
 
 /** Converts an expected failure. Any other error is returned as it is, and reported as `internal`. */

@@ -5,7 +5,7 @@ import { SPACING, useTheme } from '../../../theme';
 
 /** A pitch in perspective that fades into the background. It takes the height that the text leaves. */
 export function SignInArtwork() {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const { width } = useWindowDimensions();
   return (
     <View style={styles.frame}>
@@ -15,7 +15,7 @@ export function SignInArtwork() {
       <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id="signInFade" x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0.4" stopColor={colors.background} stopOpacity={0} />
+            <Stop offset={isDark ? 0.4 : 0.72} stopColor={colors.background} stopOpacity={0} />
             <Stop offset="0.98" stopColor={colors.background} stopOpacity={1} />
           </LinearGradient>
         </Defs>

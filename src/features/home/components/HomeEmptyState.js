@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button, EmptyState, Icon, PitchArtwork } from '../../../components';
 import { createStylesHook, RADII, SPACING } from '../../../theme';
 
 export function HomeEmptyState() {
   const styles = useStyles();
   const navigation = useNavigation();
+  const pitchHeight = Math.min(150, useWindowDimensions().height * 0.17);
   const artwork = (
     <View style={styles.artwork}>
-      <PitchArtwork style={styles.pitch} />
+      <PitchArtwork style={[styles.pitch, { width: pitchHeight * 1.6, height: pitchHeight }]} />
       <View style={styles.ball}>
         <Icon name="soccer" size={38} color="onAccent" />
       </View>
@@ -32,7 +33,7 @@ export function HomeEmptyState() {
 
 const useStyles = createStylesHook(({ colors }) => ({
   artwork: { marginBottom: SPACING.lg },
-  pitch: { width: 240, height: 150, borderRadius: RADII.card, transform: [{ rotate: '-4deg' }] },
+  pitch: { borderRadius: RADII.card, transform: [{ rotate: '-4deg' }] },
   ball: {
     position: 'absolute',
     right: -14,

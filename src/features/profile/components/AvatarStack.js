@@ -17,6 +17,6 @@ export function AvatarStack({ userIds, maxCount = 4, style }) {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  stack: { flexDirection: 'row', paddingRight: 10 },
-  ring: { marginRight: -10, padding: 2, borderRadius: RADII.pill, backgroundColor: colors.surface },
+  stack: { flexDirection: 'row', paddingRight: 8 },
+  ring: { marginRight: -8, padding: 2, borderRadius: RADII.pill, backgroundColor: colors.surface },
 }));

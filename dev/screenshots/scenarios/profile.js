@@ -1,0 +1,27 @@
+export default [
+  {
+    name: 'profile',
+    async steps({ page, navigate, capture, scaleText }) {
+      await navigate('Tabs', { screen: 'Profile' });
+      await page.getByText('Playing since').waitFor();
+      await capture();
+      await page.getByRole('button', { name: 'Appearance' }).click();
+      await page.getByRole('radio', { name: 'Dark' }).waitFor();
+      await capture('appearance');
+      await page.getByRole('button', { name: 'Close' }).click();
+      await scaleText(2);
+      await capture('large-text');
+    },
+  },
+  {
+    name: 'edit',
+    async steps({ page, navigate, capture }) {
+      await navigate('EditProfile');
+      await page.getByLabel('Your name').fill('Samuel Okafor');
+      await capture();
+      await page.getByRole('button', { name: 'Back' }).click();
+      await page.getByText('Discard your changes?').waitFor();
+      await capture('discard');
+    },
+  },
+];
