@@ -3,6 +3,8 @@ import { AWARDS } from '../../../functions/src/domain/index.js';
 import { createTestUser, getLocalTime, seedComplex, seedMatch } from '../../factories/index.js';
 import { OUTPUT_DIRECTORY } from '../runScenario.js';
 
+const COMMIT_URL_PATTERN = /documents:commit/;
+
 const EXTREME_NAMES = [
   'Maximiliano Fernández-Etchever',
   'Alexandria Wolfeschlegelsteinh',
@@ -120,6 +122,36 @@ export default [
     },
   },
   {
+    name: 'vote-connection-lost',
+    setUp: () => seedExtremeMatch(),
+    async steps({ page, data, navigate, capture }) {
+      await navigate('AwardsVote', { matchId: data.matchId });
+      await pickNominees(page, [/^Ana.*Butcher/, /^Ben.*Boss/, /^Cleo.*Wall/]);
+      const submitButton = page.getByRole('button', { name: 'Submit' });
+      await page.route(COMMIT_URL_PATTERN, route => route.abort());
+      await submitButton.click();
+      await page.getByText('Something went wrong').waitFor();
+      await capture();
+      // This time the ballot is stored, and only its acknowledgement is lost.
+      await page.route(COMMIT_URL_PATTERN, route => route.fetch().then(() => route.abort()));
+      await submitButton.click();
+      await page.getByRole('heading', { name: 'Your votes are in' }).waitFor();
+    },
+  },
+  {
+    name: 'entry-points',
+    async steps({ page, navigate, capture }) {
+      await page.getByRole('button', { name: /^Replay/ }).scrollIntoViewIfNeeded();
+      await capture('home');
+      await navigate('MatchDetail', { matchId: 'open-vote' });
+      await page.getByRole('button', { name: 'Vote awards', exact: true }).waitFor();
+      await capture('vote');
+      await navigate('MatchDetail', { matchId: 'results' });
+      await page.getByRole('button', { name: 'Results' }).waitFor();
+      await capture('results');
+    },
+  },
+  {
     name: 'vote-unavailable',
     async steps({ page, navigate }) {
       await navigate('AwardsVote', { matchId: 'next' });
@@ -139,10 +171,12 @@ export default [
   ),
   {
     name: 'past',
-    async steps({ page, navigate, capture, scaleText }) {
+    async steps({ page, navigate, capture, goOffline, scaleText }) {
       await navigate('PastMatches');
       await page.getByRole('button', { name: /^Replay Dome Legends/ }).waitFor();
       await capture();
+      await goOffline();
+      await capture('offline');
       await scaleText(2);
       await capture('large-text');
     },

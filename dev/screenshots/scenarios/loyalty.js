@@ -9,7 +9,7 @@ const EXTREME_BALANCES = [
     pointsForFreeGame: 50_000,
   },
   { points: 30, name: 'Old Mill Courts', isPartner: false },
-  { points: 0, name: 'Riverside Cage', isPartner: true },
+  { points: 1, name: 'Riverside Cage', isPartner: true },
 ];
 
 async function openLoyalty({ page, navigate }, expectedText) {

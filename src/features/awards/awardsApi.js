@@ -14,6 +14,9 @@ import {
 // Voting lasts three days, so this covers the open votes of someone who plays daily.
 const RECENT_MATCH_COUNT = 3;
 
+// On a dead connection each attempt lasts until the SDK's 15-second request timeout.
+const MAX_BALLOT_ATTEMPTS = 2;
+
 // Once a match is played its `memberIds` are its players. The rules require that field in the query.
 function createPastMatchesQuery(firestore, userId) {
   return query(
@@ -47,17 +50,21 @@ export function getRecentMatchesQuery(userId) {
 export async function submitBallot({ firestore }, { matchId, voterId, nomineeIdByAward }) {
   const getVoteReference = award => doc(firestore, 'awardVotes', `${matchId}_${voterId}_${award}`);
   try {
-    await runTransaction(firestore, async transaction => {
-      for (const award of AWARDS) {
-        transaction.set(getVoteReference(award), {
-          matchId,
-          voterId,
-          award,
-          nomineeId: nomineeIdByAward[award],
-          createdAt: serverTimestamp(),
-        });
-      }
-    });
+    await runTransaction(
+      firestore,
+      async transaction => {
+        for (const award of AWARDS) {
+          transaction.set(getVoteReference(award), {
+            matchId,
+            voterId,
+            award,
+            nomineeId: nomineeIdByAward[award],
+            createdAt: serverTimestamp(),
+          });
+        }
+      },
+      { maxAttempts: MAX_BALLOT_ATTEMPTS },
+    );
   } catch (error) {
     // After a lost acknowledgement the retry is denied as a second vote. Reading an absent vote is
     // denied too, so the read succeeds only if the ballot is stored.

@@ -1,16 +1,23 @@
-import { StyleSheet } from 'react-native';
-import { Card, ListRow } from '../../../components';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Card, ListRow, Row } from '../../../components';
 import { SPACING } from '../../../theme';
 
-/** A `ListRow` with an `action`, in a slim card. */
-export function MatchActionCard({ isHighlighted, ...rowProps }) {
+const MIN_TEXT_WIDTH = 120;
+
+/** A `ListRow` in a slim card. `action` sits beside it or, with large text, wraps below it. */
+export function MatchActionCard({ isHighlighted, action, ...rowProps }) {
+  const { fontScale } = useWindowDimensions();
   return (
     <Card isHighlighted={isHighlighted} style={styles.card}>
-      <ListRow {...rowProps} />
+      <Row gap="sm" canWrap>
+        <ListRow {...rowProps} style={[styles.row, { minWidth: MIN_TEXT_WIDTH * fontScale }]} />
+        {action}
+      </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.sm, paddingRight: SPACING.md },
+  row: { flex: 1 },
 });

@@ -37,7 +37,7 @@ export function VotingStatus({ match, status }) {
           icon="check-bold"
           tone="success"
           title="Your votes are in"
-          message="The results come out as soon as everyone has voted."
+          message="Results follow once everyone has voted."
         >
           <Card>
             <Text variant="rowTitle">{formatTurnout(match)}</Text>

@@ -3,12 +3,14 @@ import {
   Button,
   EmptyState,
   LIST_PROPS,
+  OfflineHint,
   PagingFooter,
   QueryFallback,
   Screen,
   SkeletonList,
   StackHeader,
 } from '../../../components';
+import { useIsOffline } from '../../../store/connectivitySlice';
 import { PastMatchCard } from '../components/PastMatchCard';
 import { usePastMatches } from '../hooks/usePastMatches';
 
@@ -18,6 +20,7 @@ function renderMatch({ item }) {
 
 export function PastMatchesScreen({ navigation }) {
   const query = usePastMatches();
+  const isOffline = useIsOffline();
   const emptyContent = query.data ? (
     <EmptyState
       icon="history"
@@ -40,6 +43,9 @@ export function PastMatchesScreen({ navigation }) {
         data={query.data}
         renderItem={renderMatch}
         onEndReached={query.loadMore}
+        ListHeaderComponent={
+          isOffline && query.data?.length > 0 ? <OfflineHint action="replay a match" /> : null
+        }
         ListEmptyComponent={emptyContent}
         ListFooterComponent={<PagingFooter query={query} />}
       />

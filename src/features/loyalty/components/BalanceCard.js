@@ -1,10 +1,13 @@
 import { formatCount, getFreeGameCount, getRemainingMatchCount } from '@five-side/functions/domain';
 import { useNavigation } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
 import { Button, Card, Column, QueryFallback, Row, Skeleton, Text } from '../../../components';
 import { useComplex } from '../../complexes/hooks/useComplex';
 import { PointsRing } from './PointsRing';
 
 export const BALANCE_CARD_HEIGHT = 124;
+// With large text the column no longer fits beside the ring, and wraps below it.
+const MIN_TEXT_WIDTH = 120;
 
 function describeBalance(complex, points) {
   if (!complex.isPartner || !complex.isListed) {
@@ -30,6 +33,7 @@ function describeBalance(complex, points) {
 
 export function BalanceCard({ balance: { complexId, points } }) {
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const complexQuery = useComplex(complexId);
   const complex = complexQuery.data;
   if (!complex) {
@@ -41,9 +45,9 @@ export function BalanceCard({ balance: { complexId, points } }) {
   const { progress, status, detail, hasFreeGame } = describeBalance(complex, points);
   return (
     <Card isHighlighted={hasFreeGame}>
-      <Row gap="lg">
+      <Row gap="lg" canWrap>
         <PointsRing points={points} progress={progress} />
-        <Column isFlexible>
+        <Column isFlexible style={{ minWidth: MIN_TEXT_WIDTH * fontScale }}>
           <Text role="heading" variant="heading">
             {complex.name}
           </Text>

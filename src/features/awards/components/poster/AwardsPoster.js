@@ -31,7 +31,7 @@ export function AwardsPoster({ match, results, width, ref }) {
           <PosterText size={21} minSize={14} fitWidth={316}>
             {getMatchTitle(match)}
           </PosterText>
-          <PosterText size={11} font="regular" color="textMuted">
+          <PosterText size={11} minSize={8.5} fitWidth={316} font="regular" color="textMuted">
             {formatMatchDateAndVenue(match)}
           </PosterText>
           {match.score ? <PosterScore score={match.score} /> : null}

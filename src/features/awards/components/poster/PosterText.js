@@ -24,7 +24,7 @@ export function PosterText({
   return (
     <Text
       allowFontScaling={false}
-      numberOfLines={fitWidth ? 2 : 1}
+      numberOfLines={2}
       style={{
         maxWidth: '100%',
         fontFamily: FONTS[font],
