@@ -10,11 +10,11 @@ import { writePlannedSlot } from '../../functions/src/slots/writePlannedSlot.js'
 import { SAMPLE_MATCHES } from './sampleMatches.js';
 
 const PHONE_BOOKING_NOTES = [
-  'Phone booking: Pablo, 099 555 014',
-  'Phone booking: Carolina, pays on arrival',
+  'Pablo, 099 555 014',
+  'Carolina, pays on arrival',
   'Company league',
   'Youth academy',
-  'Phone booking: Fede, needs bibs',
+  'Fede, needs bibs',
 ];
 
 function getDayOffsets(pitch) {
@@ -53,7 +53,11 @@ function seedPitchSlots({ complex, pitch }, pitchIndex, now) {
         batch.set(db.doc(`slotNotes/${slot.id}`), {
           managerId: complex.managerId,
           complexId: complex.id,
+          pitchId: pitch.id,
           businessDate,
+          startsAt: new Date(slot.startsAt),
+          endsAt: new Date(slot.endsAt),
+          isPhoneBooking: true,
           note: PHONE_BOOKING_NOTES[(pitchIndex + slotIndex) % PHONE_BOOKING_NOTES.length],
         });
       }

@@ -35,7 +35,7 @@ function getCandidates({ geometry, properties: { name: text } }) {
   const lines = geometry.type === 'LineString' ? [geometry.coordinates] : geometry.coordinates;
   return lines
     .map(line => line.map(([lng, lat]) => projectPosition({ lat, lng }, STREET_ZOOM)))
-    .flatMap(points => findStraightRuns(points, getLabelBox({ text }).width))
+    .flatMap(points => findStraightRuns(points, getLabelBox({ text, angle: 0 }).width))
     .map(([start, end]) => ({
       x: (start.x + end.x) / 2,
       y: (start.y + end.y) / 2,

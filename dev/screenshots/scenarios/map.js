@@ -1,40 +1,21 @@
-import { seedBookableSlot } from '../../factories/index.js';
-
-const OVERVIEW_CREDIT = 'Natural Earth · GeoNames';
-
 export default [
   {
     name: 'streets',
     async steps({ page, navigate }) {
-      await navigate('ComplexDetail', { complexId: 'domo' });
+      await navigate('ComplexDetail', { complexId: 'arena' });
       await page.getByText('© OpenStreetMap contributors').waitFor();
-      await page.getByText('Main dome').waitFor();
+      await page.getByText('Pitch 1', { exact: true }).waitFor();
     },
   },
   {
     name: 'overview',
-    async steps({ page, navigate }) {
+    async steps({ page, navigate, capture, scaleText }) {
       await navigate('ComplexDetail', { complexId: 'zenith' });
-      await page.getByText(OVERVIEW_CREDIT).waitFor();
+      await page.getByText('Natural Earth · GeoNames').waitFor();
       await page.getByText('Saône').waitFor();
-    },
-  },
-  {
-    name: 'antimeridian-large-text',
-    setUp: () =>
-      seedBookableSlot({
-        name: 'Taveuni Five',
-        address: 'Coastal Road',
-        city: 'Waiyevo, Taveuni Island, Cakaudrove Province',
-        lat: -16.79,
-        lng: -179.99,
-        timezone: 'Pacific/Fiji',
-        isListed: false,
-      }),
-    async steps({ page, data, navigate, scaleText }) {
-      await navigate('ComplexDetail', { complexId: data.complex.id });
-      await page.getByText(OVERVIEW_CREDIT).waitFor();
+      await capture();
       await scaleText(2);
+      await capture('large-text');
     },
   },
 ];

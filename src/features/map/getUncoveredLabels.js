@@ -7,10 +7,12 @@ const MARKER_BOX_BY_KIND = {
 };
 
 const CREDIT_HEIGHT = 20;
+const NARROWEST_SCREEN_WIDTH = 320;
+const LABEL_GAP = 4;
 
 /**
- * Returns the labels of `scene` that are clear of the marker, of the credit at the bottom right,
- * and of the status bar in `topInset`. `visibleHeight` is the height between the map's insets.
+ * Returns the labels of `scene` that are in view and clear of the marker, the credit and the status
+ * bar in `topInset`. `visibleHeight` is the height between the map's insets.
  */
 export function getUncoveredLabels({ kind, labels }, { visibleHeight, topInset }) {
   const { width } = VIEWPORT;
@@ -24,7 +26,10 @@ export function getUncoveredLabels({ kind, labels }, { visibleHeight, topInset }
     },
     { x: 0, y: -(visibleHeight + topInset) / 2, width, height: topInset },
   ];
-  return labels.filter(
-    label => !coveredBoxes.some(box => areBoxesOverlapping(getLabelBox(label), box)),
-  );
+  return labels.filter(label => {
+    const labelBox = getLabelBox(label);
+    const isInView =
+      Math.abs(label.x) < NARROWEST_SCREEN_WIDTH / 2 && Math.abs(label.y) < visibleHeight / 2;
+    return isInView && !coveredBoxes.some(box => areBoxesOverlapping(labelBox, box, LABEL_GAP));
+  });
 }

@@ -80,12 +80,13 @@ describe('getMapScene', () => {
 });
 
 describe('getUncoveredLabels', () => {
-  it('leaves out labels under the marker, the top inset and the credit', () => {
+  it('leaves out labels under the marker, the insets and the credit', () => {
     const labels = [
       { x: 0, y: 0, text: 'Marker' },
-      { x: -100, y: -80, text: 'Top inset' },
+      { x: -100, y: -55, text: 'Top inset' },
       { x: 100, y: 50, text: 'Credit' },
       { x: -100, y: 50, text: 'Uncovered' },
+      { x: -100, y: 70, text: 'Bottom inset' },
     ];
     const area = { visibleHeight: 120, topInset: 40 };
     expect(getUncoveredLabels({ kind: 'street', labels }, area)).toEqual([labels[3]]);

@@ -78,6 +78,9 @@ export const VALID_ARGUMENTS = {
     optional: { closureId: 'closure', pitchIds: ['absent-pitch'] },
   },
   removeClosure: { required: { complexId, closureId: 'closure' } },
-  blockSlots: { required: { slotIds: ['absent-slot'] }, optional: { note: 'Phone booking' } },
+  blockSlots: {
+    required: { slotIds: ['absent-slot'] },
+    optional: { note: 'Pablo', isPhoneBooking: true },
+  },
   unblockSlots: { required: { slotIds: ['absent-slot'] } },
 };

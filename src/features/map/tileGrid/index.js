@@ -55,10 +55,13 @@ export function getViewportTiles(position, zoom) {
   );
 }
 
-/** Returns the box that a label `{ x, y, text, angle }`, centred on its point, occupies at most. */
-export function getLabelBox({ x, y, text, angle = 0 }) {
+/** Estimates the box of a label. A city's, which has no `angle`, is above its point. */
+export function getLabelBox({ x, y, text, angle }) {
   const width = text.length * 6.5;
   const height = 14;
+  if (angle === undefined) {
+    return { x, y: y - height / 2, width, height };
+  }
   const cosine = Math.abs(Math.cos((angle * Math.PI) / 180));
   const sine = Math.abs(Math.sin((angle * Math.PI) / 180));
   return { x, y, width: width * cosine + height * sine, height: width * sine + height * cosine };
