@@ -9,7 +9,7 @@ import {
 } from '../../../dev/factories/index.js';
 import { DAY_MS, HOUR_MS, LIMITS } from '../../../functions/src/domain/index.js';
 import { readDocument } from '../../support/database.js';
-import { readFriendship } from '../../support/people.js';
+import { readFriendship } from '../../support/readFriendship.js';
 import { expectDomainError, setUpTestServer } from '../../support/setUpTestServer.js';
 
 const { callFunction, clock, pushGateway } = setUpTestServer();

@@ -7,6 +7,7 @@ import {
   createTestUsers,
   getLocalTime,
   seedBlock,
+  seedChat,
   seedCommunityLink,
   seedComplex,
   seedFriendship,
@@ -16,7 +17,6 @@ import {
 import { MINUTE_MS } from '../../../functions/src/domain/index.js';
 import { createInboxPushGateway } from '../../../functions/src/notifications/createInboxPushGateway.js';
 import { readCollection, readDocument } from '../../support/database.js';
-import { seedChatMessage } from '../../support/people.js';
 import { expectDomainError, setUpTestServer } from '../../support/setUpTestServer.js';
 
 const { callFunction, clock, pushGateway } = setUpTestServer();
@@ -69,7 +69,7 @@ it('removes the Auth user and every personal document', async () => {
 
 it("keeps messages and reports, and no document holds the player's name", async () => {
   const match = await seedMatch({ organiser: first, joined: [player], state: 'closed' });
-  await seedChatMessage({ match, sender: player, body: 'Good game' });
+  await seedChat(match, [{ sender: player, body: 'Good game' }]);
   const report = { reason: 'other', note: `Signed ${player.displayName}` };
   await callFunction('submitReport', first, { ...report, userId: player.id });
   await callFunction('submitReport', player, { ...report, userId: first.id });

@@ -7,7 +7,7 @@ import {
   seedFriendship,
 } from '../../../dev/factories/index.js';
 import { LIMITS } from '../../../functions/src/domain/index.js';
-import { readFriendship } from '../../support/people.js';
+import { readFriendship } from '../../support/readFriendship.js';
 import { expectDomainError, setUpTestServer } from '../../support/setUpTestServer.js';
 
 const { callFunction, pushGateway } = setUpTestServer();

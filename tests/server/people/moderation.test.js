@@ -4,6 +4,7 @@ import {
   createTestUser,
   createTestUsers,
   seedBlock,
+  seedChat,
   seedFriendship,
   seedMatch,
 } from '../../../dev/factories/index.js';
@@ -15,36 +16,36 @@ import {
   resolveReport,
 } from '../../../scripts/moderation/moderationCommands.js';
 import { readCollection, readDocument } from '../../support/database.js';
-import { readFriendship, seedChatMessage } from '../../support/people.js';
+import { readFriendship } from '../../support/readFriendship.js';
 import { expectDomainError, setUpTestServer } from '../../support/setUpTestServer.js';
 
 const { callFunction, pushGateway } = setUpTestServer();
 let sam;
-let troll;
+let victor;
 
 const reportPlayer = (fields, reporter = sam) =>
-  callFunction('submitReport', reporter, { userId: troll.id, reason: 'spam', ...fields });
-const readReports = () => readCollection('reports', { reportedId: troll.id });
+  callFunction('submitReport', reporter, { userId: victor.id, reason: 'spam', ...fields });
+const readReports = () => readCollection('reports', { reportedId: victor.id });
 
-async function seedTrollMessage() {
-  const match = await seedMatch({ organiser: sam, joined: [troll] });
-  const message = await seedChatMessage({ match, sender: troll, body: 'Buy cheap boots' });
-  return { matchId: match.id, messageId: message.id };
+async function seedReportedMessage() {
+  const match = await seedMatch({ organiser: sam, joined: [victor] });
+  await seedChat(match, [{ sender: victor, body: 'Buy cheap boots', clientId: 'message1' }]);
+  return { matchId: match.id, messageId: 'message1' };
 }
 
 beforeEach(async () => {
-  [sam, troll] = await createTestUsers(2);
+  [sam, victor] = await createTestUsers(2);
 });
 
 describe('blockPlayer', () => {
   it('stores the block and ends the friendship with no push, also when repeated', async () => {
-    await seedFriendship(troll, sam);
-    await callFunction('blockPlayer', sam, { userId: troll.id });
-    await callFunction('blockPlayer', sam, { userId: troll.id });
+    await seedFriendship(victor, sam);
+    await callFunction('blockPlayer', sam, { userId: victor.id });
+    await callFunction('blockPlayer', sam, { userId: victor.id });
     expect(await readCollection('blocks', { ownerId: sam.id })).toMatchObject([
-      { blockedId: troll.id },
+      { blockedId: victor.id },
     ]);
-    expect(await readFriendship(sam, troll)).toBeNull();
+    expect(await readFriendship(sam, victor)).toBeNull();
     expect(pushGateway.sentPushes).toEqual([]);
   });
 
@@ -59,10 +60,10 @@ describe('blockPlayer', () => {
 
 describe('unblockPlayer', () => {
   it("removes the caller's block and keeps the other player's", async () => {
-    await Promise.all([seedBlock(sam, troll), seedBlock(troll, sam)]);
-    await callFunction('unblockPlayer', sam, { userId: troll.id });
-    expect(await readDocument(`blocks/${sam.id}_${troll.id}`)).toBeNull();
-    expect(await readDocument(`blocks/${troll.id}_${sam.id}`)).not.toBeNull();
+    await Promise.all([seedBlock(sam, victor), seedBlock(victor, sam)]);
+    await callFunction('unblockPlayer', sam, { userId: victor.id });
+    expect(await readDocument(`blocks/${sam.id}_${victor.id}`)).toBeNull();
+    expect(await readDocument(`blocks/${victor.id}_${sam.id}`)).not.toBeNull();
   });
 });
 
@@ -87,34 +88,37 @@ describe('submitReport', () => {
 
   it('rejects a message report from outside the match', async () => {
     const outsider = await createTestUser();
-    await expectDomainError(reportPlayer(await seedTrollMessage(), outsider), 'permission-denied');
+    await expectDomainError(
+      reportPlayer(await seedReportedMessage(), outsider),
+      'permission-denied',
+    );
   });
 
   it('rejects a message that userId did not send', async () => {
     const otherPlayer = await createTestUser();
-    const fields = { ...(await seedTrollMessage()), userId: otherPlayer.id };
+    const fields = { ...(await seedReportedMessage()), userId: otherPlayer.id };
     await expectDomainError(reportPlayer(fields), 'invalid-input', { field: 'userId' });
   });
 
   it("stores a report of a deleted player's message without its note", async () => {
-    const messageIds = await seedTrollMessage();
-    await getFirestore().doc(`profiles/${troll.id}`).delete();
-    await reportPlayer({ ...messageIds, note: troll.displayName });
+    const messageIds = await seedReportedMessage();
+    await getFirestore().doc(`profiles/${victor.id}`).delete();
+    await reportPlayer({ ...messageIds, note: victor.displayName });
     expect(await readReports()).toMatchObject([{ ...messageIds, note: null }]);
   });
 });
 
 describe('operator commands', () => {
-  const listTrollReports = async () =>
-    (await listReports()).filter(report => report.reported.userId === troll.id);
+  const listPlayerReports = async () =>
+    (await listReports()).filter(report => report.reported.userId === victor.id);
 
   it('lists an open report with the names and the message body', async () => {
-    const messageIds = await seedTrollMessage();
+    const messageIds = await seedReportedMessage();
     await reportPlayer(messageIds);
-    expect(await listTrollReports()).toMatchObject([
+    expect(await listPlayerReports()).toMatchObject([
       {
         reporter: { displayName: sam.displayName },
-        reported: { displayName: troll.displayName },
+        reported: { displayName: victor.displayName },
         message: { ...messageIds, body: 'Buy cheap boots' },
       },
     ]);
@@ -122,13 +126,13 @@ describe('operator commands', () => {
 
   it('omits a resolved report', async () => {
     await reportPlayer();
-    const [{ reportId }] = await listTrollReports();
+    const [{ reportId }] = await listPlayerReports();
     await resolveReport(reportId);
-    expect(await listTrollReports()).toEqual([]);
+    expect(await listPlayerReports()).toEqual([]);
   });
 
   it('removes a message', async () => {
-    const { matchId, messageId } = await seedTrollMessage();
+    const { matchId, messageId } = await seedReportedMessage();
     await removeMessage(matchId, messageId);
     expect(await readCollection(`matches/${matchId}/messages`)).toEqual([]);
   });
@@ -138,18 +142,18 @@ describe('operator commands', () => {
   });
 
   it('disables sign-in and calls with a token already issued', async () => {
-    await disableAccount(troll.id);
-    expect(await getAuth().getUser(troll.id)).toMatchObject({ disabled: true });
+    await disableAccount(victor.id);
+    expect(await getAuth().getUser(victor.id)).toMatchObject({ disabled: true });
     await expectDomainError(
-      callFunction('sendFriendRequest', troll, { userId: sam.id }),
+      callFunction('sendFriendRequest', victor, { userId: sam.id }),
       'permission-denied',
     );
   });
 
   it('enables a disabled account', async () => {
-    await disableAccount(troll.id);
-    await enableAccount(troll.id);
-    await callFunction('sendFriendRequest', troll, { userId: sam.id });
-    expect(await getAuth().getUser(troll.id)).toMatchObject({ disabled: false });
+    await disableAccount(victor.id);
+    await enableAccount(victor.id);
+    await callFunction('sendFriendRequest', victor, { userId: sam.id });
+    expect(await getAuth().getUser(victor.id)).toMatchObject({ disabled: false });
   });
 });

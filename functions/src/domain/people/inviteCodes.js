@@ -1,4 +1,5 @@
-import { object, string } from 'yup';
+import { object } from 'yup';
+import { createTextField } from '../common/index.js';
 
 /** Crockford base 32. */
 export const INVITE_CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -26,8 +27,8 @@ export function formatInviteCode(code) {
 }
 
 export const inviteCodeSchema = object({
-  code: string()
-    .transform((_, input) => (typeof input === 'string' ? (parseInviteCode(input) ?? '') : input))
+  code: createTextField(INVITE_CODE_LENGTH)
+    .transform(text => parseInviteCode(text) ?? '')
     .typeError(CODE_MESSAGE)
     .required(CODE_MESSAGE),
 });

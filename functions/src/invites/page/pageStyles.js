@@ -15,7 +15,7 @@ export const PAGE_STYLES = `
     font: 16px/1.4 Outfit, system-ui, sans-serif; text-align: center; overflow-wrap: anywhere;
   }
   header { display: flex; align-items: center; justify-content: center; gap: 10px; font-size: 20px; font-weight: 800; }
-  header span { width: 34px; border-radius: 10px; background: var(--accent); color: #000; line-height: 34px; }
+  header svg { width: 34px; border-radius: 10px; background: var(--accent); fill: none; stroke: #111; stroke-width: 1.8; }
   main { display: grid; gap: 16px; margin: auto 0; padding: 24px 0 48px; }
   h1 { font-size: 26px; line-height: 1.2; }
   nav { display: flex; gap: 12px; }

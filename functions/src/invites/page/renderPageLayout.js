@@ -1,6 +1,13 @@
 import escapeHtml from 'escape-html';
 import { PAGE_STYLES } from './pageStyles.js';
 
+const LOGO = `
+  <svg viewBox="-17 -17 34 34" aria-hidden="true">
+    <circle r="9.5"/>
+    <path d="M0-4.2 4-1.3 2.5 3.4h-5L-4-1.3z" fill="#111"/>
+    <path d="M0-4v-5.5M4-1.3l5-1.6M2.5 3.4l3.1 4.3M-2.5 3.4l-3.1 4.3M-4-1.3l-5-1.6"/>
+  </svg>`;
+
 function renderStoreLink(label, url) {
   return url ? `<a class="button" href="${escapeHtml(url)}">${label}</a>` : '';
 }
@@ -20,7 +27,7 @@ export function renderPageLayout({ title, description, content, storeUrls }) {
     <style>${PAGE_STYLES}</style>
   </head>
   <body>
-    <header><span aria-hidden="true">5</span>Five Side</header>
+    <header>${LOGO}Five Side</header>
     <main>
       ${content}
       <nav aria-label="Get the app">

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlatList } from 'react-native';
 import { Button, EmptyState, QueryFallback } from '../../../components';
+import { GROUPED_LIST_PROPS } from '../../../components/GroupedRow';
 import { FriendRow } from './FriendRow';
 import { InviteListHeader } from './InviteListHeader';
-import { GROUPED_LIST_PROPS } from './listProps';
 
 function CommunityEmptyState() {
   const navigation = useNavigation();

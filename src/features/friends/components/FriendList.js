@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { Button, EmptyState, QueryFallback, SectionHeader } from '../../../components';
+import { GROUPED_LIST_PROPS } from '../../../components/GroupedRow';
 import { SPACING } from '../../../theme';
 import { useFriendSections } from '../hooks/useFriendSections';
 import { FriendRow } from './FriendRow';
 import { InviteListHeader } from './InviteListHeader';
-import { GROUPED_LIST_PROPS } from './listProps';
 import { SearchStatus } from './SearchStatus';
 
 function FriendsEmptyState() {

@@ -1,9 +1,9 @@
 import { formatCount } from '@five-side/functions/domain';
 import { memo } from 'react';
 import { Badge, Icon } from '../../../components';
+import { GroupedRow } from '../../../components/GroupedRow';
 import { PlayerRow } from '../../profile/components/PlayerRow';
 import { FriendshipButtons } from './FriendshipButtons';
-import { GroupedRow } from './GroupedRow';
 
 const SUBTITLE_BY_STATUS = { incoming: 'Wants to be friends', outgoing: 'Request sent' };
 

@@ -2,7 +2,7 @@ import { REPORT_REASONS } from '@five-side/functions/domain';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { CheckMark, Column, ListRow, SectionHeader, Text } from '../../../components';
-import { GroupedRow } from '../../friends/components/GroupedRow';
+import { GroupedRow } from '../../../components/GroupedRow';
 
 const TITLE_BY_REASON = {
   harassment: 'Harassment or threats',

@@ -9,10 +9,9 @@ import {
   StackHeader,
   Text,
 } from '../../../components';
+import { GROUPED_LIST_PROPS, GroupedRow } from '../../../components/GroupedRow';
 import { useLiveQuery } from '../../../store/useLiveQuery';
 import { useUserId } from '../../auth/hooks/useUserId';
-import { GroupedRow } from '../../friends/components/GroupedRow';
-import { GROUPED_LIST_PROPS } from '../../friends/components/listProps';
 import { PlayerRow } from '../../profile/components/PlayerRow';
 import { useProfile } from '../../profile/hooks/useProfiles';
 import { useUnblockPlayer } from '../hooks/useUnblockPlayer';
