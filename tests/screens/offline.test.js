@@ -54,7 +54,6 @@ describe('with a connection that cannot reach Firestore', () => {
 
   afterEach(() => {
     proxy.close();
-    setLogLevel('warn');
   });
 
   it('shows Offline over persisted data, and sends a queued message on recovery', async () => {
@@ -77,6 +76,8 @@ describe('with a connection that cannot reach Firestore', () => {
 
 it('drops the cached messages of a player who was removed while the app was closed', async () => {
   let app = await renderSeenChat(ines);
+  // The emulator fails a write that revokes access to a document that a closed stream listened to.
+  await app.press('Back');
   app.setConnected(false);
   app = await app.restart();
   expect(getStoredText(app)).toContain(BODY);

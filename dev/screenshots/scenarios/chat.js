@@ -1,7 +1,7 @@
 import { getFirestore } from 'firebase-admin/firestore';
 import { DAY_MS, MINUTE_MS } from '../../../functions/src/domain/index.js';
 import { createTestUser, seedMatch } from '../../factories/index.js';
-import { seedChat } from '../../factories/messages.js';
+import { createNumberedMessages, seedChat } from '../../factories/messages.js';
 
 async function seedConversation(getMessages, displayName = 'Ines Moreau') {
   const [account, ines, theo] = await Promise.all(
@@ -82,6 +82,23 @@ export default [
       await getInput(page).fill('');
       await scaleText(2);
       await capture('large-text');
+    },
+  },
+  {
+    name: 'older-messages',
+    async setUp() {
+      const account = await createTestUser();
+      const match = await seedMatch({ organiser: account });
+      await seedChat(match, createNumberedMessages(account, 1, 60));
+      return { account, match };
+    },
+    async steps({ page, data, navigate }) {
+      await openChat({ navigate, data });
+      await page.getByText('Message 60').waitFor();
+      for (const number of [46, 30, 12, 1]) {
+        await page.getByText(`Message ${number}`, { exact: true }).scrollIntoViewIfNeeded();
+      }
+      await page.getByRole('button', { name: 'Go to the latest message' }).waitFor();
     },
   },
   {

@@ -1,13 +1,12 @@
 import { isValidMessageBody, LIMITS } from '@five-side/functions/domain';
-import { useWindowDimensions, View } from 'react-native';
-import { IconButton, Input, Row, Text } from '../../../components';
+import { View } from 'react-native';
+import { IconButton, Row, Text } from '../../../components';
 import { createStylesHook, SIZES, SPACING } from '../../../theme';
 import { useComposer } from '../hooks/useComposer';
+import { MessageInput } from './MessageInput';
 
 const { maxMessageLength } = LIMITS;
 const COUNTER_THRESHOLD = maxMessageLength - 100;
-// A paste over the limit is kept, for the player to shorten. This only bounds the stored draft.
-const MAX_DRAFT_LENGTH = 5 * maxMessageLength;
 
 function LengthCounter({ length }) {
   const isTooLong = length > maxMessageLength;
@@ -26,25 +25,15 @@ function LengthCounter({ length }) {
 
 export function Composer({ matchId, onQueued }) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
   const { draft, body, setDraft, queueDraft } = useComposer(matchId, { onQueued });
   return (
     <View style={styles.composer}>
       {body.length >= COUNTER_THRESHOLD ? <LengthCounter length={body.length} /> : null}
       <Row gap="sm" style={styles.controls}>
-        <Input
-          label="Message"
-          placeholder="Message"
-          multiline
-          maxLength={MAX_DRAFT_LENGTH}
+        <MessageInput
           value={draft}
           onChangeText={setDraft}
           isInvalid={body.length > maxMessageLength}
-          // A multiline input can keep its height after it is cleared.
-          style={[
-            styles.input,
-            draft === '' && { maxHeight: SIZES.control * Math.max(fontScale, 1) },
-          ]}
         />
         <IconButton
           icon="send"
@@ -68,12 +57,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderTopColor: colors.border,
   },
   controls: { alignItems: 'flex-end' },
-  input: {
-    flex: 1,
-    alignItems: 'stretch',
-    maxHeight: 130,
-    paddingHorizontal: 18,
-    borderRadius: SIZES.control / 2,
-  },
   sendButton: { width: SIZES.control, height: SIZES.control },
 }));

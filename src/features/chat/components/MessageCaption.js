@@ -1,38 +1,32 @@
 import { StyleSheet } from 'react-native';
-import { Icon, Row, Text } from '../../../components';
+import { Icon, Text } from '../../../components';
 
 const ICON_BY_STATUS = { pending: 'clock-outline', failed: 'alert-circle-outline' };
 
 /** Shows "Ines Moreau · 17:42" or, without `senderName`, only `detail`. */
 export function MessageCaption({ senderName, detail, status, isOwn }) {
   const color = status === 'failed' ? 'danger' : 'textMuted';
+  const icon = ICON_BY_STATUS[status];
   return (
-    <Row gap="xs" style={styles.caption}>
+    <Text variant="caption" color="textMuted" style={styles.caption}>
       {senderName ? (
         <>
-          <Text
-            variant={isOwn ? 'caption' : 'captionStrong'}
-            color={isOwn ? 'textMuted' : 'text'}
-            style={styles.name}
-          >
+          <Text variant={isOwn ? 'caption' : 'captionStrong'} color={isOwn ? 'textMuted' : 'text'}>
             {senderName}
           </Text>
-          <Text aria-hidden variant="caption" color="textMuted">
-            ·
-          </Text>
+          {' · '}
         </>
       ) : null}
-      {ICON_BY_STATUS[status] ? (
-        <Icon name={ICON_BY_STATUS[status]} size={13} color={color} />
+      {icon ? (
+        <>
+          <Icon name={icon} size={12} color={color} />{' '}
+        </>
       ) : null}
       <Text variant="caption" color={color}>
         {detail}
       </Text>
-    </Row>
+    </Text>
   );
 }
 
-const styles = StyleSheet.create({
-  caption: { maxWidth: '100%', paddingHorizontal: 6 },
-  name: { flexShrink: 1 },
-});
+const styles = StyleSheet.create({ caption: { maxWidth: '100%', paddingHorizontal: 6 } });

@@ -12,7 +12,7 @@ export function NotificationSettingsScreen() {
         <SwitchRow
           icon="alarm"
           title="Match reminders"
-          subtitle="3 hours before kick-off and, if you organise a match that isn't full, before cancellation closes"
+          subtitle="Before kick-off, and before cancellation closes"
           isOn={areRemindersEnabled}
           onChange={setAreRemindersEnabled}
         />
