@@ -1,6 +1,15 @@
 import { getFirestore } from 'firebase-admin/firestore';
 import { HOUR_MS } from '../../../functions/src/domain/index.js';
-import { createTestUser, seedBookableSlot, seedLoyaltyPoints } from '../../factories/index.js';
+import {
+  createTestUser,
+  seedBookableSlot,
+  seedLoyaltyPoints,
+  seedMatch,
+} from '../../factories/index.js';
+
+function getWholeHourFromNow(hourCount) {
+  return (Math.ceil(Date.now() / HOUR_MS) + hourCount) * HOUR_MS;
+}
 
 async function seedBooking(fields) {
   const account = await createTestUser();
@@ -25,6 +34,27 @@ function pressConfirm(page) {
 // The complex list of later scenarios must show only the seed.
 function unlistComplex({ id }) {
   return getFirestore().doc(`complexes/${id}`).update({ isListed: false });
+}
+
+function createCancelScenario({ name, hoursBeforeStart, actionTitle, expectedText }) {
+  return {
+    name,
+    async setUp() {
+      const { account, complex } = await seedBooking({ isListed: false });
+      const startsAt = getWholeHourFromNow(hoursBeforeStart);
+      const invited = [await createTestUser()];
+      return {
+        account,
+        match: await seedMatch({ organiser: account, invited, complex, startsAt }),
+      };
+    },
+    async steps({ page, data, navigate }) {
+      await navigate('MatchDetail', { matchId: data.match.id });
+      await page.getByRole('button', { name: 'Match options' }).click();
+      await page.getByRole('button', { name: actionTitle }).click();
+      await page.getByText(expectedText).waitFor();
+    },
+  };
 }
 
 export default [
@@ -56,7 +86,7 @@ export default [
   },
   {
     name: 'confirm-replay',
-    setUp: () => seedBooking({ startsAt: (Math.ceil(Date.now() / HOUR_MS) + 5) * HOUR_MS }),
+    setUp: () => seedBooking({ startsAt: getWholeHourFromNow(5) }),
     async steps(helpers) {
       const { page, data, capture } = helpers;
       const slotReference = getFirestore().doc(`slots/${data.slot.id}`);
@@ -65,14 +95,35 @@ export default [
         formValues: { title: 'Weekly Five', maxPlayers: 12 },
       });
       await capture();
+      await slotReference.update({ status: 'booked' });
+      await page.getByText('This slot was just taken').waitFor();
+      await capture('taken');
+      await slotReference.update({ status: 'free' });
       await helpers.failCallable('bookSlot', { reason: 'price-changed', price: 95 });
       await pressConfirm(page);
       await page.getByText('The price changed from').waitFor();
       await capture('price-changed');
-      await slotReference.update({ status: 'booked' });
-      await page.getByText('This slot was just taken').waitFor();
-      await capture('taken');
       await unlistComplex(data.complex);
     },
   },
+  {
+    name: 'replay-note',
+    async steps({ page, navigate }) {
+      const note = "Wed 13 Jan, 19:00 isn't free. Pick another slot for your replay.";
+      await navigate('ComplexDetail', { complexId: 'domo', replayOfMatchId: 'results', note });
+      await page.getByText('Main dome').last().waitFor();
+    },
+  },
+  createCancelScenario({
+    name: 'cancel',
+    hoursBeforeStart: 30,
+    actionTitle: 'Cancel match',
+    expectedText: 'Cancel this match?',
+  }),
+  createCancelScenario({
+    name: 'cancel-closed',
+    hoursBeforeStart: 20,
+    actionTitle: 'Call the complex',
+    expectedText: 'Too late to cancel here',
+  }),
 ];

@@ -35,7 +35,7 @@ function createFaultScenarios({ name, collectionId, route }) {
   return [
     {
       name: `${name}-loading`,
-      setUp: ({ holdReads }) => holdReads(collectionId).then(() => ({})),
+      setUp: ({ holdReads }) => holdReads(collectionId),
       async steps({ page, navigate, capture, goOffline }) {
         await navigate(...route);
         await page.getByRole('progressbar', { name: 'Loading' }).last().waitFor();

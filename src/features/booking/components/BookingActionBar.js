@@ -27,7 +27,9 @@ export function BookingActionBar({
         <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
           {isFreeGame ? 'Free game' : 'Pay at the complex'}
         </Text>
-        <Text variant="figure">{priceText}</Text>
+        <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit>
+          {priceText}
+        </Text>
       </Column>
       <Button
         title="Confirm"

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import {
   Button,
@@ -49,6 +49,11 @@ export function ComplexList({ position }) {
   );
   const entries = useMemo(() => searchComplexIndex(index, searchText), [index, searchText]);
 
+  const listRef = useRef(null);
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [searchText, position]);
+
   const openComplex = useCallback(
     params => navigation.navigate('ComplexDetail', params),
     [navigation],
@@ -71,6 +76,7 @@ export function ComplexList({ position }) {
       </View>
       <FlatList
         {...LIST_PROPS}
+        ref={listRef}
         data={entries}
         keyExtractor={getEntryKey}
         renderItem={renderEntry}
