@@ -104,6 +104,7 @@ it('enters a phone booking with a private note, and unblocks it', async () => {
   await app.findByText('1 slot blocked');
   await app.findByLabelText('19:00, Mr Diallo, Pitch 1 · Phone booking · €80');
   await app.press('Unblock, 19:00, Pitch 1');
+  await app.press('Remove');
 
   expect(await app.findByLabelText('Block slot, 19:00, Pitch 1')).toBeOnTheScreen();
 });

@@ -46,7 +46,7 @@ it('takes a new manager from nothing to a slot that a player books', async () =>
   await app.press('Copy Monday to all days');
   await app.findByText('14 slots a week');
   await app.press('Save hours');
-  await app.findByText('Hours saved');
+  await app.findByText('Hours saved. Players can book now.');
 
   const player = await createTestUser();
   const playerApp = await renderApp(player);
@@ -109,9 +109,29 @@ describe('complex editor', () => {
 
     expect(await app.findByLabelText('Zenith Dome, switch complex')).toBeOnTheScreen();
   });
+
+  it('returns to the current complex when adding another is abandoned', async () => {
+    const { app, complex } = await openTab('Complex');
+    await app.press(/switch complex$/);
+    await app.press('Add a complex');
+    await app.press('Back');
+
+    expect(await app.findByLabelText(`${complex.name}, switch complex`)).toBeOnTheScreen();
+  });
 });
 
 describe('pitch editor', () => {
+  it('says beside the switch why a booked pitch cannot be deactivated', async () => {
+    const { app, complex, pitch } = await openTab('Pitches');
+    await seedMatch({ organiser: await createTestUser(), complex, pitch });
+    await app.press(/^Edit Pitch 1/);
+    await app.press('Active');
+    await app.press('Save pitch');
+
+    // The field and the snackbar.
+    await waitFor(() => expect(app.getAllByText(/upcoming bookings/)).toHaveLength(2));
+  });
+
   it('asks which reading of an ambiguous price is meant', async () => {
     const { app } = await openTab('Pitches');
     await app.press(/^Edit Pitch 1/);

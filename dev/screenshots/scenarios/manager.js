@@ -10,6 +10,12 @@ import {
 } from '../../factories/index.js';
 
 const TIMEZONE = 'Europe/Paris';
+const LARGE_TEXT_TARGETS = {
+  Day: 'Block slot',
+  Pitches: 'per slot',
+  Hours: 'Monday',
+  Complex: 'Latitude',
+};
 
 function getDate(dayOffset) {
   return getCalendarDate(getLocalTime(dayOffset, 12), TIMEZONE);
@@ -142,12 +148,13 @@ export default [
       await selectDay(page, 1);
       await waitForText(page, 'Phone booking');
       await capture('day');
-      await scaleText(2);
-      await capture('day-large-text');
-      for (const tabName of ['Pitches', 'Hours', 'Complex']) {
+      for (const [tabName, text] of Object.entries(LARGE_TEXT_TARGETS)) {
         await tap(page, tabName, 'tab');
         await scaleText(2);
+        await page.getByText(text).last().scrollIntoViewIfNeeded();
         await capture(`${tabName.toLowerCase()}-large-text`);
+        // Scaling is cumulative.
+        await scaleText(0.5);
       }
     },
   },

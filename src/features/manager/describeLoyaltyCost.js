@@ -15,5 +15,5 @@ function describeFullMatch(rule) {
 /** Says what `{ pointsPerMatch, pointsForFreeGame }` costs the manager. */
 export function describeLoyaltyCost(rule) {
   const matchCount = formatCount(getRemainingMatchCount(rule, 0), 'match', 'matches');
-  return `${describeFullMatch(rule)}: each of its ${LIMITS.defaultPlayers} players gets a whole booking free after ${matchCount}.`;
+  return `${describeFullMatch(rule)} between ${LIMITS.defaultPlayers} players. Each can book a pitch for free after ${matchCount}.`;
 }

@@ -11,17 +11,11 @@ function createMatchEntry(match) {
   return { id, status, pitchId, startsAt, endsAt, price, match };
 }
 
-function getSlotStatus(slot, slotNote) {
-  if (slot.closureId) {
-    return 'closed';
-  }
-  return slot.status === 'blocked' && slotNote?.isPhoneBooking ? 'phoneBooking' : slot.status;
-}
-
-function createSlotEntry(slot, slotNote) {
+function createSlotEntry(slot, { note = '', isPhoneBooking = false } = {}) {
   const { id, pitchId, startsAt, endsAt, price } = slot;
-  const status = getSlotStatus(slot, slotNote);
-  return { id, status, pitchId, startsAt, endsAt, price, note: slotNote?.note ?? '' };
+  const openStatus = isPhoneBooking && slot.status === 'blocked' ? 'phoneBooking' : slot.status;
+  const status = slot.closureId ? 'closed' : openStatus;
+  return { id, status, pitchId, startsAt, endsAt, price, note, isPhoneBooking };
 }
 
 /**

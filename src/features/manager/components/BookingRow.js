@@ -1,5 +1,6 @@
 import { formatDateTime } from '@five-side/functions/domain';
-import { ListRow } from '../../../components';
+import { IconTile, ListRow } from '../../../components';
+import { SIZES } from '../../../theme';
 import { PlayerRow } from '../../profile/components/PlayerRow';
 import { formatMatchDetails } from '../formatMatchDetails';
 
@@ -10,8 +11,7 @@ export function BookingRow({ booking, complex, pitches, action }) {
     const pitchName = pitches.find(({ id }) => id === booking.pitchId).name;
     return (
       <ListRow
-        icon="phone-outline"
-        tone="info"
+        leading={<IconTile icon="phone-outline" tone="info" size={SIZES.avatar} />}
         title={booking.note || 'Phone booking'}
         subtitle={`${startTime}\n${pitchName}`}
         action={action}

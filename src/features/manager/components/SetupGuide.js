@@ -1,6 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { Badge, Button, Card, Column, ListRow, PitchArtwork, Text } from '../../../components';
+import {
+  ActionBar,
+  Badge,
+  Button,
+  Card,
+  Column,
+  ListRow,
+  PitchArtwork,
+  Screen,
+  Text,
+} from '../../../components';
 import { RADII } from '../../../theme';
 
 const STEPS = [
@@ -31,12 +41,24 @@ const STEPS = [
 ];
 
 /** `step` is the name of the first step that is not done. */
-export function SetupGuide({ step, complexId }) {
+export function SetupGuide({ header, step, complexId }) {
   const navigation = useNavigation();
   const currentIndex = STEPS.findIndex(({ name }) => name === step);
   const { actionTitle, routeName } = STEPS[currentIndex];
   return (
-    <>
+    <Screen
+      header={header}
+      footer={
+        <ActionBar>
+          <Column isFlexible>
+            <Button
+              title={actionTitle}
+              onPress={() => navigation.navigate(routeName, { complexId })}
+            />
+          </Column>
+        </ActionBar>
+      }
+    >
       <PitchArtwork complexId={complexId} style={styles.artwork} />
       <Column gap="xs">
         <Text variant="overline" color="accentText">
@@ -61,8 +83,7 @@ export function SetupGuide({ step, complexId }) {
           ))}
         </Column>
       </Card>
-      <Button title={actionTitle} onPress={() => navigation.navigate(routeName, { complexId })} />
-    </>
+    </Screen>
   );
 }
 

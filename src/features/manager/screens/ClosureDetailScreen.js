@@ -35,11 +35,7 @@ export function ClosureDetailScreen({ navigation, route }) {
     const startTime = formatDateTime(booking.startsAt, complex.timezone);
     const buttonProps = { title: 'Cancel', label: `Cancel ${startTime}`, isCompact: true };
     const action = booking.isPhoneBooking ? (
-      <UnblockButton
-        {...buttonProps}
-        slotIds={[booking.id]}
-        successMessage="Phone booking removed. Remember to call them."
-      />
+      <UnblockButton {...buttonProps} slots={[booking]} />
     ) : (
       <Button
         {...buttonProps}

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { QueryFallback, Screen, TabHeader } from '../../../components';
+import { ManagerTabs } from '../../../navigation/ManagerTabs';
 import { CloseConsoleButton } from '../components/CloseConsoleButton';
-import { ConsoleTabs } from '../components/ConsoleTabs';
 import { DaySkeleton } from '../components/day/DaySkeleton';
 import { SetupGuide } from '../components/SetupGuide';
 import { useManagedComplex } from '../hooks/useManagedComplex';
@@ -20,15 +20,15 @@ export function ConsoleScreen({ navigation, route }) {
   }, [navigation, defaultComplexId]);
 
   if (complex && pitches) {
-    return <ConsoleTabs key={complex.id} complexId={complex.id} />;
+    return <ManagerTabs key={complex.id} complexId={complex.id} />;
+  }
+  const header = <TabHeader title="Manager console" action={<CloseConsoleButton />} />;
+  if (complexes?.length === 0 && !route.params?.complexId) {
+    return <SetupGuide header={header} step="complex" />;
   }
   return (
-    <Screen header={<TabHeader title="Manager console" action={<CloseConsoleButton />} />}>
-      {complexes?.length === 0 && !route.params?.complexId ? (
-        <SetupGuide step="complex" />
-      ) : (
-        <QueryFallback queries={queries} skeleton={<DaySkeleton />} />
-      )}
+    <Screen header={header}>
+      <QueryFallback queries={queries} skeleton={<DaySkeleton />} />
     </Screen>
   );
 }

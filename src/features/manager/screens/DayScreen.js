@@ -1,4 +1,3 @@
-import { Screen } from '../../../components';
 import { ConsoleHeader } from '../components/ConsoleHeader';
 import { DayView } from '../components/day/DayView';
 import { SetupGuide } from '../components/SetupGuide';
@@ -10,8 +9,10 @@ export function DayScreen() {
     return <DayView complex={complex} pitches={pitches} />;
   }
   return (
-    <Screen header={<ConsoleHeader complex={complex} />}>
-      <SetupGuide step={pitches.length === 0 ? 'pitch' : 'hours'} complexId={complex.id} />
-    </Screen>
+    <SetupGuide
+      header={<ConsoleHeader complex={complex} />}
+      step={pitches.length === 0 ? 'pitch' : 'hours'}
+      complexId={complex.id}
+    />
   );
 }

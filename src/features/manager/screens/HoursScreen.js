@@ -1,3 +1,4 @@
+import { getListingFields } from '@five-side/functions/domain';
 import { useState } from 'react';
 import { Screen, SegmentedControl } from '../../../components';
 import { useMutation } from '../../../hooks/useMutation';
@@ -20,8 +21,9 @@ export function HoursScreen({ navigation }) {
   const [segment, setSegment] = useState('weekly');
   const draft = useHoursDraft(complex);
   const isFirstSetup = !complex.slotTemplate;
+  const opensBooking = !complex.isListed && getListingFields(draft, pitches).isListed;
   const { mutate, isPending } = useMutation(saveSlotTemplate, {
-    successMessage: 'Hours saved',
+    successMessage: opensBooking ? 'Hours saved. Players can book now.' : 'Hours saved',
     onSuccess() {
       draft.markSaved();
       if (isFirstSetup) {

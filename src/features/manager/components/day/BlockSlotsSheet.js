@@ -15,7 +15,7 @@ import { FormSwitchRow } from '../forms/FormSwitchRow';
 
 /** Blocks free `entries`, or edits the note of one that is already blocked. */
 export function BlockSlotsSheet({ entries, complex, pitches, onBlocked, onClose }) {
-  const [{ status, note, startsAt, pitchId }] = entries;
+  const [{ status, note, isPhoneBooking, startsAt, pitchId }] = entries;
   const isEditing = status !== 'free';
   const slotCount = formatCount(entries.length, 'slot');
   const pitchName = pitches.find(({ id }) => id === pitchId).name;
@@ -23,7 +23,7 @@ export function BlockSlotsSheet({ entries, complex, pitches, onBlocked, onClose 
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const { control, handleSubmit, formState } = useForm({
     resolver: yupResolver(slotNoteSchema),
-    defaultValues: { note, isPhoneBooking: status === 'phoneBooking' },
+    defaultValues: { note, isPhoneBooking },
   });
   const { mutate, isPending } = useMutation(blockSlots, {
     successMessage: isEditing ? 'Note saved' : `${slotCount} blocked`,

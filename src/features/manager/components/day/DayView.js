@@ -1,7 +1,7 @@
 import { getCurrentBusinessDate, hasEnded } from '@five-side/functions/domain';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
-import { Column, LIST_PROPS, QueryFallback, Screen } from '../../../../components';
+import { Column, LIST_PROPS, OfflineHint, QueryFallback, Screen } from '../../../../components';
 import { useNow } from '../../../../hooks/useNow';
 import { useDayEntries } from '../../hooks/useDayEntries';
 import { useSlotSelection } from '../../hooks/useSlotSelection';
@@ -17,6 +17,10 @@ import { getEntryAction } from './getEntryAction';
 import { PitchFilter } from './PitchFilter';
 import { SelectionBar } from './SelectionBar';
 
+function isUnused({ status }) {
+  return status === 'free' || status === 'closed';
+}
+
 export function DayView({ complex, pitches }) {
   const now = useNow();
   const today = getCurrentBusinessDate(complex, now);
@@ -28,10 +32,10 @@ export function DayView({ complex, pitches }) {
   const { selectedIds, setSelectedIds, toggleSlot, endSelection } = useSlotSelection();
   const { entries, queries } = useDayEntries({ complex, pitches, businessDate, pitchId });
 
-  const isUnsold = entry => entry.status === 'free' || entry.status === 'closed';
-  const visibleEntries = (entries ?? []).filter(
-    entry => !isUnsold(entry) || (showsFreeSlots && !hasEnded(entry, now)),
+  const currentEntries = (entries ?? []).filter(
+    entry => !(isUnused(entry) && hasEnded(entry, now)),
   );
+  const visibleEntries = currentEntries.filter(entry => showsFreeSlots || !isUnused(entry));
   const selectableEntries = visibleEntries.filter(
     entry => !entry.match && getEntryAction(entry, now),
   );
@@ -81,7 +85,7 @@ export function DayView({ complex, pitches }) {
           <Column gap="md">
             <DaySummary entries={entries} currency={complex.currency} />
             <PitchFilter pitches={pitches} pitchId={pitchId} onSelect={setPitchId} />
-            {entries?.length > 0 ? (
+            {currentEntries.some(entry => !entry.match) ? (
               <DayToolbar
                 selectableIds={selectableEntries.map(({ id }) => id)}
                 selectedIds={selectedIds}
@@ -90,6 +94,7 @@ export function DayView({ complex, pitches }) {
                 onShowsFreeSlotsChange={setShowsFreeSlots}
               />
             ) : null}
+            <OfflineHint action="change bookings and slots" />
           </Column>
         }
         ListEmptyComponent={

@@ -23,7 +23,7 @@ export function EntryControl({ entry, action, entryLabel, onBlock }) {
     case 'markPlayed':
       return <MarkPlayedButton matchId={entry.id} entryLabel={entryLabel} />;
     case 'unblock':
-      return <UnblockButton slotIds={[entry.id]} label={`Unblock, ${entryLabel}`} isCompact />;
+      return <UnblockButton slots={[entry]} label={`Unblock, ${entryLabel}`} isCompact />;
     case 'block':
       return (
         <Button

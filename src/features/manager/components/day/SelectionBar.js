@@ -5,19 +5,19 @@ import { UnblockButton } from '../UnblockButton';
 /** Blocks the free slots among the selected `entries`, or unblocks the others. */
 export function SelectionBar({ entries, onBlock, onDone }) {
   const freeEntries = entries.filter(({ status }) => status === 'free');
-  const blockedIds = entries.filter(({ status }) => status !== 'free').map(({ id }) => id);
+  const blockedEntries = entries.filter(({ status }) => status !== 'free');
   return (
     <ActionBar offlineAction="change slots">
-      {blockedIds.length > 0 ? (
+      {blockedEntries.length > 0 ? (
         <Column isFlexible>
           <UnblockButton
-            title={`Unblock ${formatCount(blockedIds.length, 'slot')}`}
-            slotIds={blockedIds}
+            title={`Unblock ${formatCount(blockedEntries.length, 'slot')}`}
+            slots={blockedEntries}
             onUnblocked={onDone}
           />
         </Column>
       ) : null}
-      {freeEntries.length > 0 || blockedIds.length === 0 ? (
+      {freeEntries.length > 0 || blockedEntries.length === 0 ? (
         <Column isFlexible>
           <Button
             title={

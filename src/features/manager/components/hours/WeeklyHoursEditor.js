@@ -1,5 +1,6 @@
 import { formatWeekday, LIMITS } from '@five-side/functions/domain';
-import { Card, ListRow, Stepper, useSnackbar } from '../../../../components';
+import { Card, Column, Row, Stepper, Text, useSnackbar } from '../../../../components';
+import { FieldMessage } from '../forms/FieldMessage';
 import { WeekdayHours } from './WeekdayHours';
 
 const SLOT_DURATION_STEP_MINUTES = 5;
@@ -17,22 +18,25 @@ export function WeeklyHoursEditor({ draft }) {
   return (
     <>
       <Card>
-        <ListRow
-          title="Slot length"
-          subtitle="In minutes"
-          action={
-            <Stepper
-              label="slot length"
-              value={slotDurationMinutes}
-              min={LIMITS.minSlotDurationMinutes}
-              max={LIMITS.maxSlotDurationMinutes}
-              step={SLOT_DURATION_STEP_MINUTES}
-              onChange={draft.setSlotDuration}
-            />
-          }
-        />
+        <Row canWrap isSpread>
+          <Column>
+            <Text variant="rowTitle">Slot length</Text>
+            <Text variant="caption" color="textMuted">
+              In minutes
+            </Text>
+          </Column>
+          <Stepper
+            label="slot length"
+            value={slotDurationMinutes}
+            min={LIMITS.minSlotDurationMinutes}
+            max={LIMITS.maxSlotDurationMinutes}
+            step={SLOT_DURATION_STEP_MINUTES}
+            onChange={draft.setSlotDuration}
+          />
+        </Row>
       </Card>
       <Card>
+        <FieldMessage hint="A day can close after midnight. The copy button gives its hours to every open day." />
         {draft.days.map(day => (
           <WeekdayHours
             key={day.weekday}

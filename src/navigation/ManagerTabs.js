@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { renderTabBar } from '../../../navigation/TabBar';
-import { ComplexSettingsScreen } from '../screens/ComplexSettingsScreen';
-import { DayScreen } from '../screens/DayScreen';
-import { HoursScreen } from '../screens/HoursScreen';
-import { PitchesScreen } from '../screens/PitchesScreen';
+import { ComplexSettingsScreen } from '../features/manager/screens/ComplexSettingsScreen';
+import { DayScreen } from '../features/manager/screens/DayScreen';
+import { HoursScreen } from '../features/manager/screens/HoursScreen';
+import { PitchesScreen } from '../features/manager/screens/PitchesScreen';
+import { renderTabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
 
@@ -14,7 +14,7 @@ const TABS = [
   { name: 'Complex', component: ComplexSettingsScreen, icon: 'domain' },
 ];
 
-export function ConsoleTabs({ complexId }) {
+export function ManagerTabs({ complexId }) {
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       {TABS.map(({ name, component, icon }) => (
