@@ -196,9 +196,9 @@ describe('Loyalty', () => {
 
   it('loads the next page of the history', async () => {
     const complex = await seedComplex({ isPartner: true });
-    await Promise.all(
-      Array.from({ length: 21 }, () => seedLoyaltyPoints({ user: ana, complex, points: 10 })),
-    );
+    for (let entryIndex = 0; entryIndex < 21; entryIndex += 1) {
+      await seedLoyaltyPoints({ user: ana, complex, points: 10 });
+    }
     const app = await renderApp(ana);
     await app.press('Loyalty');
     await app.press('Show more');
