@@ -152,10 +152,15 @@ export default [
     },
   },
   {
-    name: 'vote-unavailable',
-    async steps({ page, navigate }) {
+    name: 'voting-status',
+    setUp: () => seedExtremeMatch(() => ({ startsAt: getLocalTime(-5, 19) })),
+    async steps({ page, data, navigate, capture }) {
+      await navigate('AwardsVote', { matchId: data.matchId });
+      await page.getByText('Voting has closed').waitFor();
+      await capture('counting');
       await navigate('AwardsVote', { matchId: 'next' });
       await page.getByText('Nothing to vote on').waitFor();
+      await capture('unavailable');
     },
   },
   createResultsScenario('results', () => ({ matchId: 'results' })),

@@ -2,15 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../../components';
 import { getMatchTitle } from '../../matches/matchText';
 import { formatClosingTime } from '../awardTexts';
-import { useVotingStatus } from '../hooks/useVotingStatus';
 import { MatchActionCard } from './MatchActionCard';
 
-/** Renders nothing unless the player can vote in `match` now. */
 export function VotePrompt({ match }) {
   const navigation = useNavigation();
-  if (useVotingStatus(match) !== 'open') {
-    return null;
-  }
   const matchTitle = getMatchTitle(match);
   return (
     <MatchActionCard
