@@ -45,6 +45,8 @@ async function createNotification({ id, title, body, data }) {
 function createPressSubscription() {
   let pressListener = null;
   let undeliveredData = null;
+  // iOS replays the press that launched the app as a foreground event; Android does not.
+  let shouldReadLaunchPress = Platform.OS === 'android';
 
   function emitPress({ data }) {
     if (pressListener) {
@@ -69,8 +71,8 @@ function createPressSubscription() {
       listener(undeliveredData);
       undeliveredData = null;
     }
-    // iOS replays the press that launched the app as a foreground event; Android does not.
-    if (Platform.OS === 'android') {
+    if (shouldReadLaunchPress) {
+      shouldReadLaunchPress = false;
       notifee.getInitialNotification().then(launch => launch && emitPress(launch.notification));
     }
     return () => {

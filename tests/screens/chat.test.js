@@ -93,6 +93,30 @@ it('marks a rejected message as not sent, keeps its text and sends the next one'
   );
 });
 
+describe('a message that was not sent', () => {
+  let app;
+
+  // Rules refuse the writes of a revoked account.
+  beforeEach(async () => {
+    await getFirestore().doc(`revokedAccounts/${sam.id}`).set({ reason: 'disabled' });
+    app = await renderChat();
+    await app.findByText('No messages yet');
+    await sendMessage(app, 'See you there');
+    await app.press('You, Not sent: See you there');
+  });
+
+  it('is sent by Try again', async () => {
+    await getFirestore().doc(`revokedAccounts/${sam.id}`).delete();
+    await app.press('Try again');
+    expect(await app.findByLabelText(/^You, \d\d:\d\d: See you there/)).toBeOnTheScreen();
+  });
+
+  it('is removed by Delete', async () => {
+    await app.press('Delete');
+    expect(await app.findByText('No messages yet')).toBeOnTheScreen();
+  });
+});
+
 describe('a chat of 5,000 messages', () => {
   // No trigger fires in a separate project, so seeding does not flood the Functions emulator.
   const projectId = `demo-${createId()}`;

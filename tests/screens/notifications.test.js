@@ -84,6 +84,7 @@ describe('with permission', () => {
   it('displays nothing for an open chat, and marks its notification as read', async () => {
     const display = jest.spyOn(phone, 'display');
     await openChat(app, match);
+    await app.findByText('No messages yet');
     await seedChat(match, [{ sender: ines, body: 'Hello' }]);
     await waitFor(async () =>
       expect(await readChatNotification()).toMatchObject({ readAt: expect.any(Number) }),
@@ -128,6 +129,7 @@ describe('with permission', () => {
 
   it('asks for permission once, after the first message and not at launch', async () => {
     await openChat(app, match);
+    await app.findByText('No messages yet');
     expect(phone.calls.requestPermission).toBe(0);
     await sendMessage(app, 'First');
     await sendMessage(app, 'Second');
