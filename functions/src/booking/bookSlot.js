@@ -2,6 +2,7 @@ import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
 import { getAccountReferences, parseActiveProfile } from '../core/activeProfile.js';
 import { createCallable } from '../core/createCallable.js';
 import { parseRequiredSnapshot, parseSnapshot } from '../core/documents.js';
+import { isTransactionAborted } from '../core/toHttpsError.js';
 import {
   assertBelowBookingLimit,
   assertPriceIsExpected,
@@ -14,9 +15,6 @@ import {
 import { getPointsByUserId, writeLedgerEntry } from '../loyalty/loyaltyLedger.js';
 import { writeBooking } from './writeBooking.js';
 
-// FAILED_PRECONDITION: the slot changed before the commit. INVALID_ARGUMENT: contention closed the
-// transaction during a read, which the SDK does not always retry.
-const RETRYABLE_GRPC_CODES = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.INVALID_ARGUMENT];
 const MAX_ATTEMPT_COUNT = 3;
 
 async function countActiveBookings({ db, userId }, complexId) {
@@ -107,7 +105,8 @@ async function bookSlot(context, input) {
       await context.db.runTransaction(transaction => applyBooking(context, transaction, input));
       return { matchId: input.matchId };
     } catch (error) {
-      if (!RETRYABLE_GRPC_CODES.includes(error.code)) {
+      const hasSlotChanged = error.code === GrpcStatus.FAILED_PRECONDITION;
+      if (!hasSlotChanged && !isTransactionAborted(error)) {
         throw error;
       }
     }

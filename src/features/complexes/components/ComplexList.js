@@ -15,8 +15,9 @@ import { getListedComplexesQuery } from '../complexesApi';
 import { createComplexIndex, searchComplexIndex } from '../complexSearch';
 import { ComplexCard } from './ComplexCard';
 
-function getEntryKey({ complex }) {
-  return complex.id;
+// Keyed by index, so that a keystroke updates the mounted cards instead of mounting new ones.
+function getRowKey(_, index) {
+  return String(index);
 }
 
 function ComplexListFallback({ query, onClearSearch }) {
@@ -78,7 +79,7 @@ export function ComplexList({ position }) {
         {...LIST_PROPS}
         ref={listRef}
         data={entries}
-        keyExtractor={getEntryKey}
+        keyExtractor={getRowKey}
         renderItem={renderEntry}
         initialNumToRender={6}
         windowSize={3}
