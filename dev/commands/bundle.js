@@ -1,13 +1,14 @@
 import { buildBundle } from '../release/buildBundle.js';
 import { findBundleProblems, formatMegabytes } from '../release/findBundleProblems.js';
 
-for (const platform of ['android', 'ios']) {
+async function bundlePlatform(platform) {
   const bundle = await buildBundle(platform);
-  console.log(
-    `${platform}: ${formatMegabytes(bundle.bytecodeSize)} of bytecode in build/${platform}/`,
-  );
+  const size = formatMegabytes(bundle.bytecodeSize);
+  console.log(`${platform}: ${size} of bytecode in build/${platform}/`);
   for (const problem of findBundleProblems(bundle)) {
     console.error(`${platform}: ${problem}`);
     process.exitCode = 1;
   }
 }
+
+await Promise.all(['android', 'ios'].map(bundlePlatform));
