@@ -31,7 +31,7 @@ async function playMatches({ players, matchCount, ...complexFields }) {
   await app.press(getDateLabel(matches[0]));
   for (const index of matches.keys()) {
     await app.press(new RegExp(`^Mark played.*${15 + index}:00`));
-    await waitFor(() => expect(app.getAllByText('Played')).toHaveLength(index + 1));
+    await waitFor(() => expect(app.getAllByText('Played').length).toBe(index + 1));
   }
   return bookableSlot;
 }
@@ -98,7 +98,7 @@ it('check 9: five matches earn a free game, and using it sets the balance to 0',
   await app.press(getSlotLabel(bookableSlot));
   expect(await app.findByRole('switch', { name: 'Use my free game' })).toBeChecked();
   await app.press('Confirm');
-  await waitFor(() => expect(app.queryByText('Confirm booking')).toBeNull());
+  await waitFor(() => expect(app.queryByText('Confirm booking')).not.toBeOnTheScreen());
 
   await app.navigate('Tabs', { screen: 'Loyalty' });
   expect(await app.findByLabelText('0 points')).toBeOnTheScreen();

@@ -38,7 +38,9 @@ describe('Awards vote', () => {
     expect(await app.findByText('1 of 3 has voted')).toBeOnTheScreen();
     await app.press('Done');
     await app.findByText('Last match');
-    await waitFor(() => expect(app.queryByLabelText('Vote awards for Derby')).toBeNull());
+    await waitFor(() =>
+      expect(app.queryByLabelText('Vote awards for Derby')).not.toBeOnTheScreen(),
+    );
   });
 
   it('disables Submit until each award has a pick', async () => {
@@ -165,7 +167,7 @@ describe('Past matches', () => {
     );
     const app = await renderApp(ana);
     await app.press('See all past matches');
-    await waitFor(() => expect(app.getAllByLabelText(/^Open /)).toHaveLength(2));
+    await waitFor(() => expect(app.getAllByLabelText(/^Open /).length).toBe(2));
     const [firstRow, secondRow] = app.getAllByLabelText(/^Open /);
     expect(firstRow).toHaveTextContent(/^played/);
     expect(secondRow).toHaveTextContent(/^closed/);
@@ -202,7 +204,7 @@ describe('Loyalty', () => {
     const app = await renderApp(ana);
     await app.press('Loyalty');
     await app.press('Show more');
-    await waitFor(() => expect(app.queryByLabelText('Show more')).toBeNull());
-    expect(app.UNSAFE_getByType(FlatList).props.data).toHaveLength(21);
+    await waitFor(() => expect(app.UNSAFE_getByType(FlatList).props.data).toHaveLength(21));
+    expect(app.queryByLabelText('Show more')).not.toBeOnTheScreen();
   });
 });
