@@ -1,14 +1,23 @@
+import { getAccountReferences, parseActiveProfile } from '../core/activeProfile.js';
 import { parseRequiredSnapshot } from '../core/documents.js';
 import { sendPushes } from '../core/pushes.js';
 
 /**
  * Runs `callback({ db, transaction }, { match, now })` in a transaction that has read the match,
- * then sends the pushes that it returns, if any.
+ * then sends the pushes that it returns, if any. `checksAccount` checks the caller's account in the
+ * same round trip as that read, for a callable with `requiresProfile: false`.
  */
-export async function runMatchTransaction(context, matchId, callback) {
-  const { db, clock } = context;
+export async function runMatchTransaction(context, matchId, callback, { checksAccount } = {}) {
+  const { db, clock, userId } = context;
   const pushes = await db.runTransaction(async transaction => {
-    const match = parseRequiredSnapshot(await transaction.get(db.doc(`matches/${matchId}`)));
+    const [matchSnapshot, ...accountSnapshots] = await transaction.getAll(
+      db.doc(`matches/${matchId}`),
+      ...(checksAccount ? getAccountReferences(db, userId) : []),
+    );
+    if (checksAccount) {
+      parseActiveProfile(accountSnapshots);
+    }
+    const match = parseRequiredSnapshot(matchSnapshot);
     return callback({ db, transaction }, { match, now: clock.now() });
   });
   await sendPushes(context, pushes ?? []);

@@ -1,3 +1,4 @@
+import { getFirestore } from 'firebase-admin/firestore';
 import { createTestUser } from '../../../dev/factories/index.js';
 import { updateDocument } from '../../support/database.js';
 import { expectDomainError, setUpTestServer } from '../../support/setUpTestServer.js';
@@ -77,6 +78,15 @@ describe('respondToInvitation', () => {
     const { matchId, organiser } = await seedRoster();
 
     await expectDomainError(declineInvitation(organiser, matchId), 'permission-denied');
+  });
+
+  it.each([acceptInvitation, declineInvitation])('%p rejects a revoked account', async respond => {
+    const { matchId, invited } = await seedRoster({ invitedCount: 1 });
+    await getFirestore().doc(`revokedAccounts/${invited[0].id}`).set({ reason: 'disabled' });
+
+    await expectDomainError(respond(invited[0], matchId), 'permission-denied', {
+      variant: 'account-revoked',
+    });
   });
 
   it('rejects with not-found for an unknown matchId', async () => {

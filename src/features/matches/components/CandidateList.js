@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { Column, EmptyState, LIST_PROPS, SearchField, SectionHeader } from '../../../components';
 import { SPACING } from '../../../theme';
@@ -32,7 +32,8 @@ function CandidateSectionHeader({ section, selection }) {
 /** The searchable list of the Invite picker. `notice` and `linkCard` scroll with it. */
 export function CandidateList({ candidates, selection, notice, linkCard }) {
   const [searchText, setSearchText] = useState('');
-  const sections = useCandidateSections(candidates, searchText);
+  // The field updates first; the next keystroke can interrupt the rendering of the results.
+  const sections = useCandidateSections(candidates, useDeferredValue(searchText));
   const hasCandidates = candidates.length > 0;
 
   return (
