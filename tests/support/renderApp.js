@@ -1,7 +1,5 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
-import { deleteApp, initializeApp } from 'firebase-admin/app';
-import { getFirestore } from 'firebase-admin/firestore';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { PROJECT_ID } from '../../dev/emulators/settings.js';
@@ -10,11 +8,12 @@ import { createFakeServices } from '../../dev/fakes/createFakeServices.js';
 import App from '../../src/App';
 import { createPushGateway } from '../../src/services/createPushGateway';
 import { closeTestClient, createTestClient } from './createTestClient.js';
+import { setUpAdminApp } from './setUpAdminApp.js';
 
 const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 
 // Importing this module points the factories at the project that the Functions emulator serves.
-const adminApp = initializeApp({ projectId: PROJECT_ID });
+setUpAdminApp(PROJECT_ID);
 
 // All apps of a test share one tree, because `fireEvent` ignores every tree but the latest.
 let instances = [];
@@ -49,11 +48,6 @@ afterEach(async () => {
   await Promise.all(instances.map(({ services }) => closeTestClient(services.firebase)));
   instances = [];
   tree = null;
-});
-
-afterAll(async () => {
-  await getFirestore().terminate();
-  await deleteApp(adminApp);
 });
 
 /**

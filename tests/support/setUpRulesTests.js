@@ -1,9 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { deleteApp, initializeApp } from 'firebase-admin/app';
-import { getFirestore } from 'firebase-admin/firestore';
 import { setLogLevel } from 'firebase/firestore';
 import { createId } from '../../dev/factories/index.js';
+import { setUpAdminApp } from './setUpAdminApp.js';
 
 /**
  * Loads firestore.rules into an emulator project that belongs to the calling test file. The
@@ -12,7 +11,7 @@ import { createId } from '../../dev/factories/index.js';
  */
 export function setUpRulesTests() {
   const projectId = `demo-${createId()}`;
-  const app = initializeApp({ projectId });
+  setUpAdminApp(projectId);
   let environment;
 
   beforeAll(async () => {
@@ -26,8 +25,6 @@ export function setUpRulesTests() {
 
   afterAll(async () => {
     await environment.cleanup();
-    await getFirestore().terminate();
-    await deleteApp(app);
   });
 
   return {

@@ -1,9 +1,8 @@
-import { deleteApp, initializeApp } from 'firebase-admin/app';
-import { getFirestore } from 'firebase-admin/firestore';
 import { createId } from '../../dev/factories/index.js';
 import { createFakeClock } from '../../dev/fakes/createFakeClock.js';
 import { createFakePushGateway } from '../../dev/fakes/createFakePushGateway.js';
 import { createFunctions } from '../../functions/src/createFunctions.js';
+import { setUpAdminApp } from './setUpAdminApp.js';
 
 /**
  * Runs the real functions inside the test process, on an emulator project that belongs to the
@@ -11,7 +10,7 @@ import { createFunctions } from '../../functions/src/createFunctions.js';
  * The clock and the recorded pushes are reset before each test.
  */
 export function setUpTestServer() {
-  const app = initializeApp({ projectId: `demo-${createId()}` });
+  setUpAdminApp(`demo-${createId()}`);
   const clock = createFakeClock();
   const pushGateway = createFakePushGateway();
   const functions = createFunctions({ pushGateway, clock });
@@ -19,11 +18,6 @@ export function setUpTestServer() {
   beforeEach(() => {
     clock.setTime(Date.now());
     pushGateway.sentPushes.length = 0;
-  });
-
-  afterAll(async () => {
-    await getFirestore().terminate();
-    await deleteApp(app);
   });
 
   return {

@@ -1,3 +1,4 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { useContext, useEffect, useMemo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { useIsOffline } from '../../../store/connectivitySlice';
@@ -11,6 +12,14 @@ function resolveProfile(id, cachedProfile) {
   return cachedProfile ?? { id, displayName: 'Player', photoUrl: null, isLoading: true };
 }
 
+/** Memoised, so that a long list is not mapped again on each render and store update. */
+function createProfilesSelector(userIds) {
+  return createSelector(
+    state => state.profiles.byId,
+    profileById => userIds.map(id => profileById[id]),
+  );
+}
+
 /**
  * Returns `{ id, displayName, photoUrl, isDeleted?, isLoading? }` for each id, in order, from the
  * shared cache. The result keeps its identity while `userIds` and those profiles do.
@@ -19,10 +28,8 @@ export function useProfiles(userIds) {
   const { requestProfiles } = useContext(ProfileLoaderContext);
   const ownId = useUserId();
   const isOffline = useIsOffline();
-  const cachedProfiles = useSelector(
-    state => userIds.map(id => state.profiles.byId[id]),
-    shallowEqual,
-  );
+  const selectProfiles = useMemo(() => createProfilesSelector(userIds), [userIds]);
+  const cachedProfiles = useSelector(selectProfiles, shallowEqual);
 
   useEffect(() => {
     if (!isOffline) {
