@@ -2,7 +2,7 @@ import { Timestamp } from 'firebase/firestore';
 
 /**
  * Returns `{ id, ...fields }` with top-level timestamps as epoch milliseconds, or null for an
- * absent document. A local write that the server has not acknowledged adds `hasPendingWrites`.
+ * absent document.
  */
 export function parseSnapshot(snapshot) {
   if (!snapshot.exists()) {
@@ -14,7 +14,7 @@ export function parseSnapshot(snapshot) {
       document[name] = value.toMillis();
     }
   }
-  return snapshot.metadata.hasPendingWrites ? { ...document, hasPendingWrites: true } : document;
+  return document;
 }
 
 export function parseSnapshotsByPath(snapshots) {
