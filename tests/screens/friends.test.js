@@ -25,7 +25,7 @@ beforeEach(async () => {
   );
 });
 
-describe('friend requests', () => {
+describe('friends', () => {
   it('makes a friendship from a search, a request and its acceptance', async () => {
     const surname = createId();
     const eleonore = await createTestUser({ displayName: `Éléonore ${surname}` });
@@ -54,6 +54,17 @@ describe('friend requests', () => {
     await app.press('Remove friend');
     await app.press('Remove');
     expect(await app.findByText('No friends yet')).toBeOnTheScreen();
+  });
+
+  it('finds a player whose longest word matches more than 30 profiles', async () => {
+    const firstName = createId();
+    const surname = createId().slice(0, 8);
+    await Promise.all(Array.from({ length: 30 }, () => createTestUser({ displayName: firstName })));
+    // This id sorts last, so the query for `firstName` omits it.
+    await createTestUser({ id: `z${createId()}`, displayName: `${firstName} ${surname}` });
+    const app = await openFriendsTab();
+    await app.type('Search by name', `${firstName} ${surname}`);
+    expect(await app.findByText(`${firstName} ${surname}`)).toBeOnTheScreen();
   });
 
   it('searches the cached friends while offline', async () => {

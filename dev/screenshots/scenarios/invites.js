@@ -11,7 +11,8 @@ async function seedMatchInvite({ displayName, joinedCount, ...matchFields }) {
   return { code: await seedAppInvite({ inviter, match }) };
 }
 
-async function openInvite({ page, data, openLink }) {
+async function openInvite({ page, data, navigate, openLink }) {
+  await navigate('Tabs');
   await openLink(`fiveside://invite/${data.code}`);
   await page.getByRole('button', { name: 'Not now' }).waitFor();
 }

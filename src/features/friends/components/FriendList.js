@@ -15,7 +15,7 @@ function FriendsEmptyState() {
     <EmptyState
       icon="account-multiple-plus"
       title="No friends yet"
-      message="Search for them by name, or share your invite link."
+      message="Search by name for friends on Five Side, or send your link to the others."
     >
       <Button
         title="I have an invite code"

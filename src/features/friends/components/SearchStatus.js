@@ -8,7 +8,7 @@ function NoResultsState() {
     <EmptyState
       icon="account-search"
       title="No players found"
-      message="Check the spelling, or send them your invite link."
+      message="Check the spelling. If they aren't on Five Side yet, send them your invite link."
     >
       <Button
         title="Share invite link"

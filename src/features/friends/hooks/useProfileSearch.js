@@ -6,6 +6,7 @@ import { profilesFetched } from '../../profile/profilesSlice';
 import { searchProfiles } from '../searchProfiles';
 
 const DEBOUNCE_MS = 250;
+const EMPTY_RESULT = { searchKey: '', userIds: [] };
 
 /**
  * Searches every profile once typing pauses. `userIds` holds the last answer, which may belong to
@@ -15,9 +16,13 @@ export function useProfileSearch(queryWords) {
   const { firebase } = useServices();
   const dispatch = useDispatch();
   const isOffline = useIsOffline();
-  const [result, setResult] = useState({ userIds: [] });
+  const [result, setResult] = useState(EMPTY_RESULT);
   const searchKey = queryWords.join(' ');
-  const isLoading = searchKey !== '' && searchKey !== result.searchKey && !isOffline;
+  // A cleared field drops the answer, so that typing the same name again asks again.
+  if (searchKey === '' && result !== EMPTY_RESULT) {
+    setResult(EMPTY_RESULT);
+  }
+  const isLoading = searchKey !== result.searchKey && !isOffline;
 
   useEffect(() => {
     if (!isLoading) {
@@ -51,6 +56,6 @@ export function useProfileSearch(queryWords) {
     isLoading,
     isTruncated: !isLoading && Boolean(result.isTruncated),
     error: isLoading ? undefined : result.error,
-    retry: () => setResult({ userIds: [] }),
+    retry: () => setResult(EMPTY_RESULT),
   };
 }

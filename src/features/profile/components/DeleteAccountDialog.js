@@ -1,17 +1,11 @@
 import { formatCount, isCancelledByManagerDeletion } from '@five-side/functions/domain';
-import { useState } from 'react';
 import { ConfirmDialog, Notice } from '../../../components';
-import { getErrorMessage } from '../../../errors/getErrorMessage';
-import { useMutation } from '../../../hooks/useMutation';
 import { useNow } from '../../../hooks/useNow';
 import { useIsOffline } from '../../../store/connectivitySlice';
 import { useLiveQuery } from '../../../store/useLiveQuery';
-import { useSignOut } from '../../auth/hooks/useSignOut';
 import { useUserId } from '../../auth/hooks/useUserId';
-import { deleteAccount, getManagedUpcomingMatchesQuery } from '../accountDeletionApi';
+import { getManagedUpcomingMatchesQuery } from '../accountDeletionApi';
 import { useOwnProfile } from '../hooks/useOwnProfile';
-
-const INTERRUPTED_MESSAGE = "We couldn't finish deleting your account. Try again to complete it.";
 
 /** `matchCount` is undefined while the matches are not loaded. */
 function getManagerWarning(matchCount) {
@@ -22,23 +16,13 @@ function getManagerWarning(matchCount) {
   return `Your complexes will be unlisted, and ${matches} will be cancelled.`;
 }
 
-export function DeleteAccountDialog({ onClose }) {
-  const signOut = useSignOut();
+export function DeleteAccountDialog({ isPending, errorMessage, onConfirm, onClose }) {
   const now = useNow();
   const isOffline = useIsOffline();
   const isManager = useOwnProfile().data?.role === 'manager';
   // A former manager may still own complexes, so the query does not depend on the role.
   const { data: matches, isLoading } = useLiveQuery(getManagedUpcomingMatchesQuery(useUserId()));
   const matchCount = matches?.filter(match => isCancelledByManagerDeletion(match, now)).length;
-  const [errorMessage, setErrorMessage] = useState(null);
-  const { mutate, isPending } = useMutation(deleteAccount, {
-    successMessage: 'Your account has been deleted.',
-    onSuccess: signOut,
-    onError: error => {
-      setErrorMessage(getErrorMessage(error, INTERRUPTED_MESSAGE));
-      return true;
-    },
-  });
 
   return (
     <ConfirmDialog
@@ -48,8 +32,8 @@ export function DeleteAccountDialog({ onClose }) {
       cancelTitle={isPending || errorMessage ? 'Close' : 'Keep my account'}
       requiresConnection
       isPending={isPending || (isLoading && !isOffline)}
-      onConfirm={() => mutate()}
-      onClose={() => isPending || onClose()}
+      onConfirm={onConfirm}
+      onClose={onClose}
     >
       {isManager || matchCount > 0 ? (
         <Notice tone="warning" icon="alert-outline" message={getManagerWarning(matchCount)} />
