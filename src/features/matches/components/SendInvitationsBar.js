@@ -1,9 +1,12 @@
 import { formatCount, getRemainingInvitationCount, LIMITS } from '@five-side/functions/domain';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ActionBar, Button, Column, Row, Text } from '../../../components';
 import { useMutation } from '../../../hooks/useMutation';
 import { AvatarStack } from '../../profile/components/AvatarStack';
 import { invitePlayers } from '../matchesApi';
+
+// Below this width, at the default text size, the button needs the whole bar.
+const MIN_WIDTH_FOR_AVATARS = 360;
 
 /** With nobody ticked, the button skips if `canSkip` is true. `onDone` follows a send or a skip. */
 export function SendInvitationsBar({ match, userIds, canSkip, onDone }) {
@@ -13,6 +16,8 @@ export function SendInvitationsBar({ match, userIds, canSkip, onDone }) {
   });
   const excessCount = userIds.length - getRemainingInvitationCount(match);
   const hasSelection = userIds.length > 0;
+  const { width, fontScale } = useWindowDimensions();
+  const showsAvatars = hasSelection && width >= MIN_WIDTH_FOR_AVATARS * fontScale;
 
   if (canSkip && !hasSelection && !isPending) {
     return (
@@ -29,8 +34,8 @@ export function SendInvitationsBar({ match, userIds, canSkip, onDone }) {
             {`A match can have ${LIMITS.maxOpenInvitations} unanswered invitations. Untick ${formatCount(excessCount, 'player')}.`}
           </Text>
         ) : null}
-        <Row gap="sm" canWrap>
-          {hasSelection ? <AvatarStack userIds={userIds} /> : null}
+        <Row>
+          {showsAvatars ? <AvatarStack userIds={userIds} /> : null}
           <Button
             title={
               hasSelection
@@ -49,4 +54,4 @@ export function SendInvitationsBar({ match, userIds, canSkip, onDone }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({ button: { flex: 1 } });
