@@ -1,11 +1,14 @@
-import { waitFor } from '@testing-library/react-native';
+import { fireEvent, waitFor } from '@testing-library/react-native';
 import {
   createId,
   createTestUser,
   seedBlock,
+  seedChat,
   seedCommunityLink,
   seedFriendship,
+  seedMatch,
 } from '../../dev/factories/index.js';
+import { openChat } from '../support/chat.js';
 import { readCollection } from '../support/database.js';
 import { readFriendship } from '../support/readFriendship.js';
 import { renderApp } from '../support/renderApp.js';
@@ -129,6 +132,21 @@ describe('block and report', () => {
     await waitFor(() => expect(app.queryByLabelText('Send report')).toBeNull());
     expect(await readCollection('reports', { reporterId: sam.id })).toMatchObject([
       { reportedId: ines.id, reason: 'spam', note: 'Keeps sending adverts' },
+    ]);
+  });
+
+  it('reports a chat message by its id', async () => {
+    const match = await seedMatch({ organiser: sam, joined: [ines] });
+    await seedChat(match, [{ sender: ines, body: 'Cheap boots', clientId: 'advert' }]);
+    const app = await renderApp(sam);
+    await openChat(app, match);
+    fireEvent(await app.findByLabelText(/^Ines Moreau.*Cheap boots/), 'longPress');
+    await app.press('Report message');
+    await app.press('Spam or a scam');
+    await app.press('Send report');
+    await app.findByText(/Report sent/);
+    expect(await readCollection('reports', { reporterId: sam.id })).toMatchObject([
+      { reportedId: ines.id, matchId: match.id, messageId: 'advert' },
     ]);
   });
 });

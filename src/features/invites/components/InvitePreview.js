@@ -38,15 +38,19 @@ export function InvitePreview({ invite }) {
 
   const footer = (
     <ActionBar offlineAction="accept">
-      <Button title="Not now" variant="secondary" onPress={navigation.goBack} />
-      <Column isFlexible>
-        <Button
-          title={canJoin ? 'Join match' : 'Accept invite'}
-          requiresConnection
-          isLoading={isPending}
-          onPress={accept}
-        />
-      </Column>
+      <Button
+        title="Not now"
+        variant="secondary"
+        onPress={navigation.goBack}
+        style={styles.dismissButton}
+      />
+      <Button
+        title={canJoin ? 'Join match' : 'Accept invite'}
+        requiresConnection
+        isLoading={isPending}
+        onPress={accept}
+        style={styles.acceptButton}
+      />
     </ActionBar>
   );
 
@@ -62,7 +66,7 @@ export function InvitePreview({ invite }) {
         />
         <Column gap="sm">
           <Text role="heading" variant="title" align="center">
-            {`${inviter.displayName} invited you to ${match ? 'a match' : 'be friends'}`}
+            {`${inviter.displayName}\ninvited you to ${match ? 'a match' : 'be friends'}`}
           </Text>
           <Text variant="bodyLarge" color="textMuted" align="center">
             {`You and ${getFirstName(inviter.displayName)} will be friends, and can invite each other to matches.`}
@@ -77,5 +81,7 @@ export function InvitePreview({ invite }) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', paddingBottom: SPACING.xxxl },
+  dismissButton: { flex: 2 },
+  acceptButton: { flex: 3 },
   avatar: { alignSelf: 'center' },
 });
