@@ -1,4 +1,4 @@
-import { createTransform, persistReducer } from 'redux-persist';
+import { createMigrate, createTransform, persistReducer } from 'redux-persist';
 import { array, object, string } from 'yup';
 import { sessionReducer } from '../features/auth/sessionSlice';
 import { chatReducer } from '../features/chat/chatSlice';
@@ -20,8 +20,8 @@ const pruneCacheTransform = createTransform(content => pruneCache(content, Date.
   whitelist: ['content'],
 });
 
-// Stored state is discarded unless it has the slice's `version` (1 by default) and `shape`. Raise
-// `version` when a slice's format changes. The other options go to redux-persist.
+// To change a slice's stored format, add `migrations: { 2: state => … }`; the highest key is its
+// version. Migrated state that lacks `shape` is corrupt. The other options go to redux-persist.
 const SLICES = {
   session: {
     reducer: sessionReducer,
@@ -57,10 +57,12 @@ const SLICES = {
   },
 };
 
-function persistSlice(storage, key, { reducer, shape, version = 1, ...options }) {
-  const isUsable = state =>
-    state?._persist?.version === version && object(shape).isValidSync(state, { strict: true });
-  const migrate = async state => (isUsable(state) ? state : undefined);
+function persistSlice(storage, key, { reducer, shape, migrations = {}, ...options }) {
+  const version = Math.max(1, ...Object.keys(migrations).map(Number));
+  async function migrate(storedState) {
+    const state = await createMigrate(migrations)(storedState, version);
+    return object(shape).isValidSync(state, { strict: true }) ? state : undefined;
+  }
   return persistReducer({ key, storage, version, migrate, timeout: 0, ...options }, reducer);
 }
 

@@ -5,6 +5,7 @@ import { MAX_OUTBOX_COUNT, messageQueued } from '../features/chat/outboxSlice';
 import { accountChanged } from './accountChanged';
 import { queryReleased, resultReceived, resultRemoved } from './cacheSlice';
 import { createStore } from './createStore';
+import storedStateV1 from './storedStateV1.fixture.json';
 import { selectQueryDocuments } from './useLiveQuery';
 
 const MESSAGE = { clientId: 'first', matchId: 'match', senderId: 'sam', body: 'Unsent' };
@@ -53,6 +54,16 @@ it('restores the cache and the outbox', async () => {
   expect(store.getState().outbox.messages).toMatchObject([MESSAGE]);
 });
 
+// The fixture is what released apps have stored. Never edit it: write a migration.
+it('opens every key of storage format 1 whole', async () => {
+  await restartStore(() => {
+    for (const [key, state] of Object.entries(storedStateV1)) {
+      storage.items.set(`persist:${key}`, serialize({ ...state, _persist: { version: 1 } }));
+    }
+  });
+  expect(store.getState()).toMatchObject(storedStateV1);
+});
+
 it.each([
   ['truncated JSON', () => '{"content":"{\\"res'],
   ['JSON of another type', () => 'null'],
@@ -61,7 +72,6 @@ it.each([
     'a result without paths',
     state => serialize({ ...state, content: { results: { matches: {} }, documents: {} } }),
   ],
-  ['another version', state => serialize({ ...state, _persist: { version: 0 } })],
 ])('discards a cache of %s and keeps the outbox', async (_, corrupt) => {
   await restartStore(() => storage.items.set('persist:cache', corrupt(store.getState().cache)));
   expect(getDocuments('matches')).toBeUndefined();
