@@ -28,13 +28,13 @@ export function PitchCard({ pitch, currency, onPress }) {
           style={[styles.artwork, !pitch.active && styles.inactive]}
         />
         <Column isFlexible>
+          <Text variant="rowTitle">{pitch.name}</Text>
           <Row gap="sm" canWrap>
-            <Text variant="rowTitle" style={styles.name}>
-              {pitch.name}
+            <Text color="textMuted" style={styles.price}>
+              {priceText}
             </Text>
             {pitch.active ? null : <Badge text="Inactive" tone="neutral" />}
           </Row>
-          <Text color="textMuted">{priceText}</Text>
           {pitch.peakPriceRule ? (
             <Text variant="caption" color="accentText">
               {formatPeakPriceRule(pitch.peakPriceRule, currency)}
@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
   card: { padding: SPACING.md },
   artwork: { width: 76, height: 54, borderRadius: RADII.slot },
   inactive: { opacity: 0.35 },
-  name: { flexShrink: 1 },
+  price: { flexShrink: 1 },
 });
