@@ -20,6 +20,7 @@ beforeEach(async () => {
 async function openDay(dayOffset) {
   const app = await renderApp(manager);
   await app.press('Manager console');
+  await app.findByLabelText('Bookings: 0');
   await app.press(formatCalendarDate(getBusinessDate(dayOffset), 'dddd D MMMM'));
   return app;
 }
