@@ -129,7 +129,7 @@ describe('block and report', () => {
     await app.findByText('Choose a reason.');
     await app.press('Spam or a scam');
     await app.press('Send report');
-    await waitFor(() => expect(app.queryByLabelText('Send report')).toBeNull());
+    await waitFor(() => expect(app.queryByLabelText('Send report')).not.toBeOnTheScreen());
     expect(await readCollection('reports', { reporterId: sam.id })).toMatchObject([
       { reportedId: ines.id, reason: 'spam', note: 'Keeps sending adverts' },
     ]);
