@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { formatCalendarDate, formatTime } from '../../functions/src/domain/index.js';
 
 /** Returns the label of a tile in the grid of a complex in Paris. */
@@ -10,7 +11,11 @@ export async function openSlotGrid(app, { complex, slot }) {
   await app.press('Book a match');
   await app.type('Search by name or city', complex.name);
   await app.press(new RegExp(`^${complex.name},`));
-  await app.press(formatCalendarDate(slot.businessDate, 'dddd D MMMM'));
+  const dateLabel = formatCalendarDate(slot.businessDate, 'dddd D MMMM');
+  await app.findByLabelText(dateLabel);
+  // The emulator can corrupt its gRPC stream when a listener is replaced before its first result.
+  await waitFor(() => expect(app.queryByLabelText('Loading')).toBeNull());
+  await app.press(dateLabel);
 }
 
 export async function openBookingConfirm(app, bookableSlot) {
