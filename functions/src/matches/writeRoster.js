@@ -1,12 +1,12 @@
 import { createMatchPushes } from '../core/pushes.js';
-import { getNextRoster, NOTIFICATION_TYPES } from '../domain/index.js';
+import { getChatNotificationId, getNextRoster, NOTIFICATION_TYPES } from '../domain/index.js';
 import { getParticipationReference } from './participations.js';
 
 function subtractIds(userIds, excludedIds) {
   return userIds.filter(userId => !excludedIds.includes(userId));
 }
 
-function notifyOrganiser(match, type, playerIds) {
+function createOrganiserPushes(match, type, playerIds) {
   return playerIds.flatMap(actorId =>
     createMatchPushes([match.organiserId], { type, match, actorId }),
   );
@@ -16,8 +16,8 @@ function createRosterPushes(previousMatch, match, { promotedIds, actorId }) {
   const addedIds = subtractIds(match.joinedIds, previousMatch.joinedIds);
   const hasActorLeft = subtractIds(previousMatch.joinedIds, match.joinedIds).includes(actorId);
   return [
-    ...notifyOrganiser(match, NOTIFICATION_TYPES.playerLeft, hasActorLeft ? [actorId] : []),
-    ...notifyOrganiser(match, NOTIFICATION_TYPES.playerJoined, addedIds),
+    ...createOrganiserPushes(match, NOTIFICATION_TYPES.playerLeft, hasActorLeft ? [actorId] : []),
+    ...createOrganiserPushes(match, NOTIFICATION_TYPES.playerJoined, addedIds),
     ...createMatchPushes(subtractIds(promotedIds, [actorId]), {
       type: NOTIFICATION_TYPES.waitlistPromoted,
       match,
@@ -48,6 +48,12 @@ export function writeRoster(
       status,
       respondedAt: status === 'invited' ? null : new Date(now),
     });
+  }
+  // Only opening the chat marks its notification as read, and a former player cannot open it.
+  for (const userId of subtractIds(match.joinedIds, nextMatch.joinedIds)) {
+    transaction.delete(
+      db.doc(`profiles/${userId}/notifications/${getChatNotificationId(match.id)}`),
+    );
   }
   return createRosterPushes(match, nextMatch, { promotedIds, actorId });
 }

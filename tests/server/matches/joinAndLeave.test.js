@@ -1,6 +1,6 @@
 import { getFirestore } from 'firebase-admin/firestore';
 import { createTestUser } from '../../../dev/factories/index.js';
-import { updateDocument } from '../../support/database.js';
+import { readDocument, updateDocument } from '../../support/database.js';
 import { expectDomainError, setUpTestServer } from '../../support/setUpTestServer.js';
 import {
   expectConsistentRoster,
@@ -95,6 +95,16 @@ describe('respondToInvitation', () => {
 });
 
 describe('leaveMatch', () => {
+  it("deletes the caller's chat notification, which only opening the chat marks as read", async () => {
+    const { matchId, joined } = await seedRoster();
+    const path = `profiles/${joined[0].id}/notifications/chat_${matchId}`;
+    await getFirestore().doc(path).set({ type: 'chatMessage', matchId, readAt: null });
+
+    await leaveMatch(joined[0], matchId);
+
+    expect(await readDocument(path)).toBeNull();
+  });
+
   it('keeps the players whom the leaver brought', async () => {
     const { matchId, organiser, joined } = await seedRoster({ joinedCount: 3 });
     await updateDocument(`matches/${matchId}`, {
