@@ -20,12 +20,13 @@ async function getRelationships({ db, transaction }, inviterId, userIds) {
   ]);
   return userIds.map((userId, index) => ({
     userId,
-    isSkipped: userId === inviterId || revocations[index].exists || blockedIds.includes(userId),
+    isSkipped: userId === inviterId || revocations[index].exists,
+    isBlocked: blockedIds.includes(userId),
     isConnected: friendships[index].get('status') === 'accepted' || communityLinks[index].exists,
   }));
 }
 
-/** Drops blocked and revoked accounts without an error, which would reveal a block. */
+/** A block is applied last and with no error, so that the answer does not reveal it. */
 async function getInvitableIds(scope, inviterId, userIds) {
   const relationships = await getRelationships(scope, inviterId, userIds);
   const candidates = relationships.filter(({ isSkipped }) => !isSkipped);
@@ -37,7 +38,7 @@ async function getInvitableIds(scope, inviterId, userIds) {
       { variant: 'not-connected' },
     );
   }
-  return candidates.map(({ userId }) => userId);
+  return candidates.filter(({ isBlocked }) => !isBlocked).map(({ userId }) => userId);
 }
 
 function invitePlayers(context, { matchId, userIds }) {

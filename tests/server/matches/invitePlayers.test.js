@@ -2,6 +2,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import {
   createId,
   createTestUser,
+  createTestUsers,
   seedBlock,
   seedCommunityLink,
   seedFriendship,
@@ -109,11 +110,11 @@ it('rejects an outsider and an invited player as inviters', async () => {
   }
 });
 
-it('skips blocked players in both directions, and revoked accounts, without an error', async () => {
+it('skips community members blocked in either direction, and revoked accounts', async () => {
   const { matchId, organiser } = await seedRoster();
-  const [friend, blocked, blocker, revoked] = await Promise.all(
-    Array.from({ length: 4 }, () => createFriend(organiser)),
-  );
+  const friend = await createFriend(organiser);
+  const [blocked, blocker, revoked] = await createTestUsers(3);
+  await Promise.all([blocked, blocker].map(member => seedCommunityLink(organiser, member)));
   await seedBlock(organiser, blocked);
   await seedBlock(blocker, organiser);
   await getFirestore().doc(`revokedAccounts/${revoked.id}`).set({ reason: 'deleted' });
@@ -121,6 +122,16 @@ it('skips blocked players in both directions, and revoked accounts, without an e
   await invitePlayers(organiser, matchId, [friend, blocked, blocker, revoked]);
 
   expect((await readMatch(matchId)).invitedIds).toEqual([friend.id]);
+});
+
+it('rejects a former friend who blocks the inviter like any other former friend', async () => {
+  const { matchId, organiser } = await seedRoster();
+  const blocker = await createFriend(organiser);
+  await callFunction('blockPlayer', blocker, { userId: organiser.id });
+
+  await expectDomainError(invitePlayers(organiser, matchId, [blocker]), 'permission-denied', {
+    variant: 'not-connected',
+  });
 });
 
 it('lets only the organiser invite a removed player', async () => {
