@@ -34,6 +34,11 @@ describe('a new user', () => {
     });
   });
 
+  it('gets a displayName without the unpaired surrogate of a truncated emoji', async () => {
+    await saveProfile(user, { displayName: 'Tom 😀 \ud83d' });
+    expect((await readDocument(`profiles/${user.id}`)).displayName).toBe('Tom 😀');
+  });
+
   it.each(['', ' N ', '\u200b\u200b', 'x'.repeat(31)])(
     'is refused displayName %j',
     async displayName => {

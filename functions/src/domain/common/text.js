@@ -1,11 +1,15 @@
 import removeAccents from 'remove-accents';
 
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const SURROGATES = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
 const WORD_SEPARATORS = /[\s\-\u2010-\u2015'\u2018\u2019"().,/&_]+/;
 
-/** Composes accents, trims, and collapses each run of white space into one space. */
+/**
+ * Composes accents, trims, and collapses each run of white space into one space. It removes an
+ * unpaired surrogate, which a truncated emoji leaves and Firestore rejects as invalid UTF-8.
+ */
 export function normalizeTypedText(text) {
-  return text.normalize('NFC').replace(/\s+/g, ' ').trim();
+  return text.replace(SURROGATES, '$1').normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
 /** Returns the form that searches and alphabetical sorts compare: lower case, without accents. */
