@@ -3,10 +3,14 @@ import { parseRequiredSnapshot, parseSnapshot } from '../core/documents.js';
 import { DomainError } from '../domain/index.js';
 import { getAllById } from './getAllById.js';
 
+// Regenerating 30 pitches reads and writes thousands of slots, too close to the default limits.
+const OPTIONS = { timeoutSeconds: 300, memory: '512MiB' };
+
 /** Like `createCallable`, but refuses a caller whose role is not `manager`. */
 export function createManagerCallable(dependencies, { schema, handler }) {
   return createCallable(dependencies, {
     schema,
+    options: OPTIONS,
     handler(context, input) {
       if (context.profile.role !== 'manager') {
         throw new DomainError('permission-denied', `role of ${context.userId} is not manager`);

@@ -1,7 +1,7 @@
 import { complexSchema } from '../domain/index.js';
 import { regenerateSlots } from '../slots/regenerateSlots.js';
 import { createManagerCallable, parseManagedComplex } from './managerAccess.js';
-import { assertNoMatches, getUpcomingMatchesQuery, updateMatches } from './upcomingMatches.js';
+import { assertNoMatches, getUpcomingMatchesQuery, updateMatchNames } from './upcomingMatches.js';
 
 const NEW_COMPLEX_FIELDS = { slotTemplate: null, closures: [], minPrice: null, isListed: false };
 
@@ -12,7 +12,7 @@ async function updateComplex(db, transaction, complex, fields) {
     await assertNoMatches(transaction, matchesQuery, changedSetting);
   }
   if (fields.name !== complex.name) {
-    await updateMatches(transaction, matchesQuery, { complexName: fields.name });
+    await updateMatchNames(transaction, matchesQuery, { complexName: fields.name });
   }
   transaction.update(db.doc(`complexes/${complex.id}`), fields);
 }
@@ -24,19 +24,22 @@ async function saveComplex(context, { complexId, newComplexId, ...input }) {
   const reference = db.doc(`complexes/${id}`);
   const fields = { ...input, phoneNumber: input.phoneNumber || null };
 
-  const hasTimezoneChanged = await db.runTransaction(async transaction => {
+  const hasOutdatedSlots = await db.runTransaction(async transaction => {
     const snapshot = await transaction.get(reference);
     if (!complexId && !snapshot.exists) {
       transaction.create(reference, { id, managerId: userId, ...NEW_COMPLEX_FIELDS, ...fields });
       return false;
     }
     const complex = parseManagedComplex(snapshot, userId);
-    await updateComplex(db, transaction, complex, fields);
-    return fields.timezone !== complex.timezone;
+    // Stored, so that a retry completes a regeneration that failed after this commit.
+    const isOutdated = fields.timezone !== complex.timezone || Boolean(complex.hasOutdatedSlots);
+    await updateComplex(db, transaction, complex, { ...fields, hasOutdatedSlots: isOutdated });
+    return isOutdated;
   });
 
-  if (hasTimezoneChanged) {
+  if (hasOutdatedSlots) {
     await regenerateSlots(context, { complexId: id });
+    await reference.update({ hasOutdatedSlots: false });
   }
   return { complexId: id };
 }

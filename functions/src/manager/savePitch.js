@@ -7,7 +7,7 @@ import {
 } from '../domain/index.js';
 import { regenerateSlots } from '../slots/regenerateSlots.js';
 import { createManagerCallable, getManagedComplexWithPitches } from './managerAccess.js';
-import { assertNoMatches, getUpcomingMatchesQuery, updateMatches } from './upcomingMatches.js';
+import { assertNoMatches, getUpcomingMatchesQuery, updateMatchNames } from './upcomingMatches.js';
 
 async function assertPitchIsAbsent(transaction, reference, complexId) {
   if ((await transaction.get(reference)).exists) {
@@ -34,7 +34,7 @@ async function applyChangeToMatches(db, transaction, { storedPitch, pitch }) {
     await assertNoMatches(transaction, matchesQuery, 'pitch');
   }
   if (storedPitch.name !== pitch.name) {
-    await updateMatches(transaction, matchesQuery, { pitchName: pitch.name });
+    await updateMatchNames(transaction, matchesQuery, { pitchName: pitch.name });
   }
 }
 

@@ -8,16 +8,16 @@ import { createManagerCallable, getManagedComplexes } from './managerAccess.js';
 /** Returns the pitches that lost a slot because the current hours no longer produce it. */
 async function releaseBlockedSlots(context, transaction, slotIds) {
   const { db } = context;
-  const store = { db, transaction };
+  const scope = { db, transaction };
   // A repeated call finds no document for a slot that the first call deleted.
-  const slots = (await getAllById(store, 'slots', slotIds)).map(parseSnapshot).filter(Boolean);
+  const slots = (await getAllById(scope, 'slots', slotIds)).map(parseSnapshot).filter(Boolean);
   if (slots.length === 0) {
     return [];
   }
   const pitchIds = slots.map(slot => slot.pitchId);
   const [complexes, pitchSnapshots] = await Promise.all([
     getManagedComplexes(context, transaction, slots),
-    getAllById(store, 'pitches', pitchIds),
+    getAllById(scope, 'pitches', pitchIds),
   ]);
   const pitches = pitchSnapshots.map(parseRequiredSnapshot);
 
@@ -26,7 +26,7 @@ async function releaseBlockedSlots(context, transaction, slotIds) {
     const complex = complexes.find(({ id }) => id === slot.complexId);
     const pitch = pitches.find(({ id }) => id === slot.pitchId);
     transaction.delete(db.doc(`slotNotes/${slot.id}`));
-    if (releaseSlot(store, { slot, complex, pitch }).isDeleted) {
+    if (releaseSlot(scope, { slot, complex, pitch }).isDeleted) {
       outdatedPitches.add(pitch);
     }
   }

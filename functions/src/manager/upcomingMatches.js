@@ -16,7 +16,7 @@ export async function assertNoMatches(transaction, matchesQuery, variant) {
 }
 
 /** Rewrites the names that matches copy. Call it after the transaction's last other read. */
-export async function updateMatches(transaction, matchesQuery, fields) {
+export async function updateMatchNames(transaction, matchesQuery, fields) {
   const matches = await transaction.get(matchesQuery.select());
   matches.forEach(match => transaction.update(match.ref, fields));
 }

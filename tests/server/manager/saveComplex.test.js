@@ -3,7 +3,7 @@ import { readCollection, readDocument } from '../../support/database.js';
 import { expectDomainError, setUpTestServer } from '../../support/setUpTestServer.js';
 import { COMPLEX_INPUT, readDaySlots, seedManagedComplex } from './fixtures.js';
 
-const { callFunction } = setUpTestServer();
+const { callFunction, clock } = setUpTestServer();
 let manager, complex, pitch;
 
 beforeEach(async () => {
@@ -53,6 +53,21 @@ it('moves free slots to the new time zone', async () => {
 
   const [firstSlot] = await readDaySlots(pitch.id);
   expect(firstSlot.startsAt).toBe(getLocalTime(3, 19));
+});
+
+it('moves the slots when a time-zone change is repeated after a failed regeneration', async () => {
+  const fields = { complexId: complex.id, timezone: 'Europe/London' };
+  // Only the regeneration reads the clock, so it fails after the commit.
+  const readClock = jest.spyOn(clock, 'now').mockImplementationOnce(() => {
+    throw new Error('regeneration failed');
+  });
+  await expect(saveComplex(fields)).rejects.toThrow('regeneration failed');
+  readClock.mockRestore();
+
+  await saveComplex(fields);
+
+  const [firstSlot] = await readDaySlots(pitch.id);
+  expect(firstSlot?.startsAt).toBe(getLocalTime(3, 19));
 });
 
 it.each([
