@@ -33,6 +33,16 @@ describe('the queries of the app, functions and scripts', () => {
     expect(missingIndexes).toEqual([]);
   });
 
+  it('constrain no field that firestore.indexes.json exempts from indexing', () => {
+    const exemptFields = indexConfig.fieldOverrides
+      .filter(({ indexes }) => indexes.length === 0)
+      .map(({ collectionGroup, fieldPath }) => `${collectionGroup}.${fieldPath}`);
+    const constrainedFields = queries.flatMap(({ collectionId, constraints }) =>
+      constraints.map(({ field }) => `${collectionId}.${field?.split('.')[0]}`),
+    );
+    expect(constrainedFields.filter(field => exemptFields.includes(field))).toEqual([]);
+  });
+
   it('use every index in firestore.indexes.json', () => {
     const requiredIndexes = queries.map(getRequiredIndex);
     expect(declaredIndexes.filter(index => !requiredIndexes.includes(index))).toEqual([]);
