@@ -3,6 +3,7 @@ import { parseRequiredSnapshot } from '../core/documents.js';
 import { createMatchPushes } from '../core/pushes.js';
 import { isVotingOpen, NOTIFICATION_TYPES } from '../domain/index.js';
 import { creditMatchPoints } from '../loyalty/creditMatchPoints.js';
+import { getParticipationReference } from '../matches/participations.js';
 import { findExistingUserIds } from './findExistingUserIds.js';
 
 function creditPlayers({ db, transaction }, match, playerIds) {
@@ -35,7 +36,7 @@ function writePlayedState({ db, transaction }, match, markedPlayedById) {
   });
   transaction.update(db.doc(`bookings/${match.id}`), { status: 'played' });
   for (const lapsedUserId of [...match.invitedIds, ...match.waitlistIds]) {
-    transaction.delete(db.doc(`participations/${match.id}_${lapsedUserId}`));
+    transaction.delete(getParticipationReference(db, match.id, lapsedUserId));
   }
 }
 

@@ -1,4 +1,5 @@
 import { getCancellationDeadline, HOUR_MS } from '../common/index.js';
+import { isMatchFull } from '../matches/index.js';
 
 export const REMINDER_TYPES = {
   matchStart: 'matchStart',
@@ -10,7 +11,7 @@ function getMatchReminders(match, userId) {
   if (match.joinedIds.includes(userId) || match.waitlistIds.includes(userId)) {
     reminders.push({ type: REMINDER_TYPES.matchStart, time: match.startsAt - 3 * HOUR_MS, match });
   }
-  if (match.organiserId === userId && match.joinedIds.length < match.maxPlayers) {
+  if (match.organiserId === userId && !isMatchFull(match)) {
     const time = getCancellationDeadline(match) - 2 * HOUR_MS;
     reminders.push({ type: REMINDER_TYPES.cancellationDeadline, time, match });
   }
