@@ -1,7 +1,7 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
-import { SnackbarProvider } from './components';
+import { OverlayHost, SnackbarProvider } from './components';
 import { AppErrorBoundary } from './errors/AppErrorBoundary';
 import { useSetting } from './features/profile/settingsSlice';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -13,12 +13,14 @@ function ThemedApp({ navigationRef }) {
   const [appearance] = useSetting('appearance');
   return (
     <ThemeProvider appearance={appearance}>
-      {/* Provides the portal host, and the safe-area insets unless an ancestor does. */}
+      {/* Provides the safe-area insets unless an ancestor does. */}
       <PaperProvider>
         <SnackbarProvider>
-          <AppErrorBoundary>
-            <RootNavigator navigationRef={navigationRef} />
-          </AppErrorBoundary>
+          <OverlayHost>
+            <AppErrorBoundary>
+              <RootNavigator navigationRef={navigationRef} />
+            </AppErrorBoundary>
+          </OverlayHost>
         </SnackbarProvider>
       </PaperProvider>
     </ThemeProvider>

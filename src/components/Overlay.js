@@ -1,21 +1,33 @@
-import { useEffect } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useTheme } from '../theme';
+import { useOverlayRegistration } from './OverlayHost';
 
+/** The latest subscription runs first, so each overlay subscribes once and the top one closes. */
 function useAndroidBackButton(onPress) {
+  const handlePress = useEffectEvent(onPress);
   useEffect(() => {
     if (Platform.OS !== 'android') {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onPress();
+      handlePress();
       return true;
     });
     return () => subscription.remove();
-  }, [onPress]);
+  }, []);
+}
+
+/** A notification or a link can open another screen, which the overlay would still cover. */
+function useScreenBlur(onBlur) {
+  // Undefined on the screens before the navigator, such as Create profile.
+  const navigation = useContext(NavigationContext);
+  const handleBlur = useEffectEvent(onBlur);
+  useEffect(() => navigation?.addListener('blur', () => handleBlur()), [navigation]);
 }
 
 /**
@@ -24,7 +36,9 @@ function useAndroidBackButton(onPress) {
  */
 export function Overlay({ onClose, style, children }) {
   const { colors } = useTheme();
+  useOverlayRegistration();
   useAndroidBackButton(onClose);
+  useScreenBlur(onClose);
   useEffect(() => {
     Keyboard.dismiss();
   }, []);
@@ -34,6 +48,7 @@ export function Overlay({ onClose, style, children }) {
       <Animated.View
         aria-modal
         role="dialog"
+        onAccessibilityEscape={() => onClose()}
         entering={FadeIn.duration(150)}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
       >

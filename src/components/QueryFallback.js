@@ -26,7 +26,7 @@ export function QueryFallback({ query, queries = [query], skeleton = <SkeletonLi
         icon="alert-circle-outline"
         tone="danger"
         title="Couldn't load this"
-        message="Something went wrong on the way. Give it another go."
+        message="Something went wrong. Try again."
       >
         <Button
           title="Retry"

@@ -1,22 +1,12 @@
 import { useController } from 'react-hook-form';
 import { Input } from './Input';
-import { Column } from './layout';
-import { Text } from './Text';
+import { LabelledField } from './LabelledField';
 
-/** A labelled input with its `errorMessage`, or else its `hint`, underneath. */
-export function TextField({ label, hint, errorMessage, style, ...inputProps }) {
+export function TextField({ label, hint, errorMessage, ...inputProps }) {
   return (
-    <Column gap="sm" style={style}>
-      <Text aria-hidden variant="overline" color="textMuted">
-        {label}
-      </Text>
+    <LabelledField label={label} hint={hint} errorMessage={errorMessage}>
       <Input label={label} isInvalid={Boolean(errorMessage)} {...inputProps} />
-      {errorMessage || hint ? (
-        <Text variant="caption" color={errorMessage ? 'danger' : 'textMuted'} aria-live="polite">
-          {errorMessage || hint}
-        </Text>
-      ) : null}
-    </Column>
+    </LabelledField>
   );
 }
 

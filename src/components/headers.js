@@ -5,9 +5,9 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 
-export function BackButton({ style }) {
+export function BackButton() {
   const navigation = useNavigation();
-  return <IconButton icon="chevron-left" label="Back" onPress={navigation.goBack} style={style} />;
+  return <IconButton icon="chevron-left" label="Back" onPress={navigation.goBack} />;
 }
 
 /** The header of a pushed screen. `action` is an optional `IconButton`. */

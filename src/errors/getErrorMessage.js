@@ -22,7 +22,7 @@ const MESSAGE_BY_REASON = {
     "This can't change while there are upcoming bookings. Cancel them or wait until they're played.",
   'rate-limited': "You've done that too often. Try again later.",
   'auth/user-disabled': 'This account has been disabled. Contact support for help.',
-  'transaction-aborted': 'A lot is happening at once. Please try again.',
+  'transaction-aborted': 'A lot is happening at once. Try again.',
 };
 
 const MESSAGE_BY_VARIANT = {

@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
-import { Portal } from 'react-native-paper';
+import { OverlayHost } from '../components';
 import { useChatCacheCleanup } from '../features/chat/hooks/useChatCacheCleanup';
 import { useOutboxSender } from '../features/chat/hooks/useOutboxSender';
 import { usePendingInvite } from '../features/invites/hooks/usePendingInvite';
@@ -33,7 +33,8 @@ function useNavigationTheme() {
 export function PlayerNavigator({ isManager, navigationRef }) {
   return (
     <NavigationContainer ref={navigationRef} theme={useNavigationTheme()}>
-      <Portal.Host>
+      {/* Inside the container, so that the content of a sheet can navigate. */}
+      <OverlayHost>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={PlayerTabs} />
           {Object.entries(playerRoutes).map(([name, component]) => (
@@ -41,7 +42,7 @@ export function PlayerNavigator({ isManager, navigationRef }) {
           ))}
           {isManager ? <Stack.Screen name="ManagerConsole" component={ManagerNavigator} /> : null}
         </Stack.Navigator>
-      </Portal.Host>
+      </OverlayHost>
       <BackgroundTasks />
     </NavigationContainer>
   );

@@ -7,7 +7,7 @@ import { createStylesHook, RADII, SPACING } from '../theme';
 
 const SPRING = { damping: 14, stiffness: 220, mass: 0.8 };
 
-function Tab({ title, icon, isFocused, onPress }) {
+function Tab({ title, icon, markLabel, isFocused, onPress }) {
   const styles = useStyles();
   const color = isFocused ? 'accentText' : 'textMuted';
   const iconStyle = useAnimatedStyle(() => ({
@@ -17,12 +17,14 @@ function Tab({ title, icon, isFocused, onPress }) {
     <Touchable
       role="tab"
       label={title}
+      accessibilityHint={markLabel}
       aria-selected={isFocused}
       onPress={onPress}
       style={styles.tab}
     >
       <Animated.View style={iconStyle}>
         <Icon name={icon} size={24} color={color} />
+        {markLabel ? <View style={styles.mark} /> : null}
       </Animated.View>
       <View style={[styles.indicator, isFocused && styles.indicatorFocused]} />
       <Text
@@ -59,6 +61,7 @@ function TabBar({ state, descriptors, navigation, insets }) {
           key={route.key}
           title={route.name}
           icon={descriptors[route.key].options.icon}
+          markLabel={descriptors[route.key].options.markLabel}
           isFocused={index === state.index}
           onPress={() => selectTab(route)}
         />
@@ -67,7 +70,10 @@ function TabBar({ state, descriptors, navigation, insets }) {
   );
 }
 
-/** The `tabBar` of every tab navigator. Each screen names its icon in `options.icon`. */
+/**
+ * The `tabBar` of every tab navigator. Each screen names its icon in `options.icon`.
+ * `options.markLabel` adds a dot, and is what a screen reader says for it.
+ */
 export function renderTabBar(props) {
   return <TabBar {...props} />;
 }
@@ -80,6 +86,17 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: SPACING.sm },
+  mark: {
+    position: 'absolute',
+    top: -3,
+    right: -7,
+    width: 13,
+    height: 13,
+    borderRadius: RADII.pill,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.danger,
+  },
   indicator: { width: 18, height: 3, borderRadius: RADII.pill },
   indicatorFocused: { backgroundColor: colors.accent },
 }));

@@ -1,10 +1,16 @@
-import { waitFor } from '@testing-library/react-native';
-import { setLogLevel } from 'firebase/firestore';
+import { renderHook, waitFor } from '@testing-library/react-native';
+import { doc, getDocFromServer, setLogLevel } from 'firebase/firestore';
+import { Provider } from 'react-redux';
 import { seedMatch } from '../../dev/factories/index.js';
 import { seedChat } from '../../dev/factories/messages.js';
 import { createFakeIdToken } from '../../dev/fakes/createFakeIdToken.js';
+import { createFakeServices } from '../../dev/fakes/createFakeServices.js';
+import { ServicesContext } from '../../src/services/ServicesContext';
+import { selectIsOffline } from '../../src/store/connectivitySlice';
+import { createStore } from '../../src/store/createStore';
+import { useConnectivityMonitor } from '../../src/store/useConnectivityMonitor';
 import { getStoredText, openChat, seedChatMatch, sendMessage } from '../support/chat.js';
-import { createTestClient } from '../support/createTestClient.js';
+import { closeTestClient, createTestClient } from '../support/createTestClient.js';
 import { readCollection, updateDocument } from '../support/database.js';
 import { renderApp } from '../support/renderApp.js';
 import { startFirestoreProxy } from '../support/startFirestoreProxy.js';
@@ -41,6 +47,25 @@ it('opens what was seen after an offline restart, and says what was never loaded
   expect(await app.findByText(BODY)).toBeOnTheScreen();
   await openChat(app, otherMatch);
   expect(await app.findByText('Not available offline')).toBeOnTheScreen();
+});
+
+it('is never offline between launch and the first answer from the server', async () => {
+  const services = { ...createFakeServices(), firebase: await createTestClient(sam) };
+  const { store } = createStore(services.storage);
+  const offlineStates = new Set([selectIsOffline(store.getState())]);
+  store.subscribe(() => offlineStates.add(selectIsOffline(store.getState())));
+  const wrapper = ({ children }) => (
+    <ServicesContext value={services}>
+      <Provider store={store}>{children}</Provider>
+    </ServicesContext>
+  );
+
+  const { unmount } = renderHook(() => useConnectivityMonitor(sam.id), { wrapper });
+  await getDocFromServer(doc(services.firebase.firestore, 'profiles', sam.id));
+  unmount();
+  await closeTestClient(services.firebase);
+
+  expect([...offlineStates]).toEqual([false]);
 });
 
 describe('with a connection that cannot reach Firestore', () => {
@@ -87,6 +112,20 @@ it('drops the cached messages of a player who was removed while the app was clos
 
   await app.findByText('No matches yet');
   await waitFor(() => expect(getStoredText(app)).not.toContain(BODY));
+});
+
+it('shows on Home a message that was rejected after its sender was removed', async () => {
+  const app = await renderSeenChat(ines);
+  app.setConnected(false);
+  await sendMessage(app, 'Running late');
+  await app.press('Back');
+  await updateDocument(`matches/${match.id}`, { joinedIds: [sam.id], memberIds: [sam.id] });
+
+  app.setConnected(true);
+  await app.press('Message not sent: Running late');
+  await app.press('Copy');
+
+  expect(app.services.clipboard.copiedTexts).toEqual(['Running late']);
 });
 
 it('warns about an unsent message at sign-out, and never sends or shows it', async () => {

@@ -71,6 +71,10 @@ export function selectPendingMessages(state) {
   return state.outbox.messages.filter(message => message.status === 'pending');
 }
 
+export function selectFailedMessages(state) {
+  return state.outbox.messages.filter(message => message.status === 'failed');
+}
+
 export function selectIsOutboxFull(state) {
   const unsentMessages = state.outbox.messages.filter(message => message.status !== 'sent');
   return unsentMessages.length >= MAX_OUTBOX_COUNT;

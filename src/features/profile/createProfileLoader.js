@@ -14,7 +14,7 @@ export function createProfileLoader({ firebase, dispatch }) {
     try {
       dispatch(profilesFetched({ userIds, profiles: await fetchProfiles(firebase, userIds) }));
     } catch {
-      // The persisted names stay. The ids are requested again on reconnection or the next mount.
+      // The persisted names stay. `useProfiles` requests the ids again.
       userIds.forEach(userId => requestedIds.delete(userId));
     }
   }

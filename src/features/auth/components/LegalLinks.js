@@ -1,27 +1,26 @@
 import { StyleSheet } from 'react-native';
-import { Row, Text, Touchable, useSnackbar } from '../../../components';
+import { Row, Text, Touchable } from '../../../components';
+import { useOpenLink } from '../../../hooks/useOpenLink';
 import { useServices } from '../../../services/ServicesContext';
 import { SPACING } from '../../../theme';
 
 export function LegalLinks() {
-  const { config, links } = useServices();
-  const showSnackbar = useSnackbar();
+  const { config } = useServices();
+  const openLink = useOpenLink();
   const targets = [
-    { title: 'Terms', url: config.termsUrl, address: config.termsUrl },
-    { title: 'Privacy policy', url: config.privacyUrl, address: config.privacyUrl },
-    { title: 'Support', url: `mailto:${config.supportEmail}`, address: config.supportEmail },
+    { title: 'Terms', url: config.termsUrl },
+    { title: 'Privacy policy', url: config.privacyUrl },
+    { title: 'Support', url: `mailto:${config.supportEmail}` },
   ];
   return (
     <Row gap="sm" canWrap style={styles.links}>
-      {targets.map(({ title, url, address }) => (
+      {targets.map(({ title, url }) => (
         <Touchable
           key={title}
           role="link"
           label={title}
           style={styles.link}
-          onPress={() =>
-            links.open(url).catch(() => showSnackbar(`No app on this phone can open ${address}.`))
-          }
+          onPress={() => openLink(url)}
         >
           <Text variant="caption" color="textMuted" style={styles.title}>
             {title}

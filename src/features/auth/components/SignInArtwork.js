@@ -9,9 +9,12 @@ export function SignInArtwork() {
   const { width } = useWindowDimensions();
   return (
     <View style={styles.frame}>
-      <PitchArtwork
-        style={[styles.pitch, { width: width * 1.55, height: width * 0.95, left: -width * 0.32 }]}
-      />
+      {/* Without its own parent view, iOS draws the near half of the pitch in front of the fade. */}
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <PitchArtwork
+          style={[styles.pitch, { width: width * 1.55, height: width * 0.95, left: -width * 0.32 }]}
+        />
+      </View>
       <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id="signInFade" x1="0" y1="0" x2="0" y2="1">

@@ -4,8 +4,8 @@ import { useMutation } from '../../../hooks/useMutation';
 import { useServices } from '../../../services/ServicesContext';
 import { signInWithGoogleToken } from '../authApi';
 
-const CANCELLED_MESSAGE = 'Sign-in was cancelled. Try again when you are ready.';
-const REFUSED_MESSAGE = "We couldn't sign you in with Google. Please try again.";
+const CANCELLED_MESSAGE = "Sign-in was cancelled. Try again when you're ready.";
+const REFUSED_MESSAGE = "We couldn't sign you in with Google. Try again.";
 
 export function useSignIn() {
   const { googleSignIn } = useServices();

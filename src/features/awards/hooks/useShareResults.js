@@ -16,7 +16,7 @@ export function useShareResults(message) {
       const imageUri = await imageCapture.capture(posterRef, POSTER_IMAGE_SIZE);
       await shareSheet.share({ message, imageUri });
     } catch {
-      showSnackbar("Couldn't share the results. Please try again.");
+      showSnackbar("Couldn't share the results. Try again.");
     } finally {
       setIsSharing(false);
     }

@@ -13,7 +13,7 @@ function LengthCounter({ length }) {
   const count = `${length} / ${maxMessageLength}`;
   return (
     <Text
-      aria-live={isTooLong ? 'polite' : 'off'}
+      aria-live={isTooLong ? 'polite' : undefined}
       variant="caption"
       color={isTooLong ? 'danger' : 'textMuted'}
       align="right"

@@ -1,9 +1,9 @@
 import { useDispatch } from 'react-redux';
 import { ActionSheet, useSnackbar } from '../../../components';
+import { useOpenLink } from '../../../hooks/useOpenLink';
 import { useServices } from '../../../services/ServicesContext';
 import { useUserId } from '../../auth/hooks/useUserId';
 import { PlayerActionsSheet } from '../../moderation/components/PlayerActionsSheet';
-import { useOpenLink } from '../hooks/useOpenLink';
 import { messageDiscarded, messageQueued } from '../outboxSlice';
 import { splitMessageLinks } from '../splitMessageLinks';
 

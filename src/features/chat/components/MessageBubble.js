@@ -1,6 +1,6 @@
 import { Text, Touchable } from '../../../components';
+import { useOpenLink } from '../../../hooks/useOpenLink';
 import { createStylesHook, SPACING } from '../../../theme';
-import { useOpenLink } from '../hooks/useOpenLink';
 import { splitMessageLinks } from '../splitMessageLinks';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];

@@ -15,7 +15,7 @@ export function useOutboxSender() {
       startOutboxSender({
         store,
         deliver: message => deliverMessage(firebase, message),
-        onRejected: () => showSnackbar("A chat message couldn't be sent."),
+        onRejected: () => showSnackbar("A chat message couldn't be sent. You'll find it on Home."),
       }),
     [firebase, store, showSnackbar],
   );

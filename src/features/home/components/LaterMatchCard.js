@@ -1,17 +1,17 @@
 import { formatInTimezone, formatTime } from '@five-side/functions/domain';
 import { View } from 'react-native';
-import { Badge, Card, Column, Row, Text } from '../../../components';
+import { Badge, Column, Row, Text } from '../../../components';
 import { createStylesHook, RADII, SPACING } from '../../../theme';
-import { getMatchCardLabel } from '../getMatchCardLabel';
+import { HomeMatchCard } from './HomeMatchCard';
 import { JoinedSummary } from './JoinedSummary';
 
 /** A match after the next one, or a cancelled match until its start time. */
-export function LaterMatchCard({ match, onPress }) {
+export function LaterMatchCard({ match }) {
   const styles = useStyles();
   const { startsAt, timezone } = match;
   const isCancelled = match.state === 'cancelled';
   return (
-    <Card label={getMatchCardLabel(match)} onPress={onPress} style={styles.card}>
+    <HomeMatchCard match={match} style={styles.card}>
       <Row>
         <View style={styles.date}>
           <Text variant="caption" color="textMuted">
@@ -38,7 +38,7 @@ export function LaterMatchCard({ match, onPress }) {
           )}
         </Column>
       </Row>
-    </Card>
+    </HomeMatchCard>
   );
 }
 

@@ -1,12 +1,12 @@
 import { formatInTimezone, formatRelativeDay, hasStarted } from '@five-side/functions/domain';
 import { StyleSheet } from 'react-native';
-import { Card, Column } from '../../../components';
+import { Column } from '../../../components';
 import { useNow } from '../../../hooks/useNow';
 import { SPACING } from '../../../theme';
 import { CapacityBar } from '../../matches/components/CapacityBar';
 import { MatchBanner } from '../../matches/components/MatchBanner';
 import { AvatarStack } from '../../profile/components/AvatarStack';
-import { getMatchCardLabel } from '../getMatchCardLabel';
+import { HomeMatchCard } from './HomeMatchCard';
 import { JoinedSummary } from './JoinedSummary';
 
 function getTimingText(match, now) {
@@ -18,10 +18,10 @@ function getTimingText(match, now) {
     : formatRelativeDay(match.startsAt, match.timezone, now, 'D MMM');
 }
 
-export function NextMatchCard({ match, onPress }) {
+export function NextMatchCard({ match }) {
   const now = useNow();
   return (
-    <Card isFlush label={getMatchCardLabel(match)} onPress={onPress}>
+    <HomeMatchCard isFlush match={match}>
       <MatchBanner
         overline={match.title || 'Next match'}
         badgeText={getTimingText(match, now)}
@@ -32,7 +32,7 @@ export function NextMatchCard({ match, onPress }) {
         <JoinedSummary match={match} leading={<AvatarStack userIds={match.joinedIds} />} />
         <CapacityBar joinedCount={match.joinedIds.length} maxPlayers={match.maxPlayers} />
       </Column>
-    </Card>
+    </HomeMatchCard>
   );
 }
 

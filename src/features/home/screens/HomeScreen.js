@@ -2,11 +2,14 @@ import { getFirstName } from '@five-side/functions/domain';
 import moment from 'moment';
 import { Screen, TabHeader } from '../../../components';
 import { useNow } from '../../../hooks/useNow';
-import { RecentMatches } from '../../awards/components/RecentMatches';
+import { LastMatch } from '../../awards/components/LastMatch';
+import { VotePrompts } from '../../awards/components/VotePrompts';
+import { FailedMessages } from '../../chat/components/FailedMessages';
 import { NotificationBell } from '../../notifications/components/NotificationBell';
 import { ManagerConsoleCard } from '../../profile/components/ManagerConsoleCard';
 import { useOwnProfile } from '../../profile/hooks/useOwnProfile';
-import { UpcomingMatches } from '../components/UpcomingMatches';
+import { NextMatchSection } from '../components/NextMatchSection';
+import { OtherMatchesSection } from '../components/OtherMatchesSection';
 
 export function HomeScreen() {
   const { data: profile } = useOwnProfile();
@@ -22,8 +25,11 @@ export function HomeScreen() {
       }
     >
       <ManagerConsoleCard />
-      <UpcomingMatches hasPastMatches={profile.playedMatchCount > 0} />
-      <RecentMatches />
+      <FailedMessages />
+      <NextMatchSection hasPastMatches={profile.playedMatchCount > 0} />
+      <VotePrompts />
+      <OtherMatchesSection />
+      <LastMatch />
     </Screen>
   );
 }

@@ -2,12 +2,14 @@ import { View } from 'react-native';
 import { createStylesHook, RADII, SIZES } from '../../../theme';
 import { PlayerAvatar } from './PlayerAvatar';
 
-/** The first `maxCount` players' avatars, overlapping. */
-export function AvatarStack({ userIds, maxCount = 4, style }) {
+const MAX_AVATAR_COUNT = 4;
+
+/** The first players' avatars, overlapping. */
+export function AvatarStack({ userIds }) {
   const styles = useStyles();
   return (
-    <View style={[styles.stack, style]}>
-      {userIds.slice(0, maxCount).map(userId => (
+    <View style={styles.stack}>
+      {userIds.slice(0, MAX_AVATAR_COUNT).map(userId => (
         <View key={userId} style={styles.ring}>
           <PlayerAvatar userId={userId} size={SIZES.avatarSmall - 2} />
         </View>

@@ -1,7 +1,7 @@
 import { Avatar } from '../../../components';
 import { useProfile } from '../hooks/useProfiles';
 
-export function PlayerAvatar({ userId, size, style }) {
+export function PlayerAvatar({ userId, size }) {
   const { displayName, photoUrl, isDeleted, isLoading } = useProfile(userId);
   return (
     <Avatar
@@ -9,7 +9,6 @@ export function PlayerAvatar({ userId, size, style }) {
       displayName={isDeleted || isLoading ? undefined : displayName}
       photoUrl={photoUrl}
       size={size}
-      style={style}
     />
   );
 }

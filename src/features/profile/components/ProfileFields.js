@@ -1,6 +1,14 @@
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { Avatar, Button, Column, FormTextField, Row, Text, useSnackbar } from '../../../components';
+import {
+  Avatar,
+  Button,
+  Column,
+  FieldMessage,
+  FormTextField,
+  Row,
+  useSnackbar,
+} from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
 import { SPACING } from '../../../theme';
 import { useUserId } from '../../auth/hooks/useUserId';
@@ -53,11 +61,7 @@ export function ProfileFields({ control, savedPhotoUrl, onSubmit }) {
             />
           ) : null}
         </Row>
-        {fieldState.error ? (
-          <Text variant="caption" color="danger">
-            {fieldState.error.message}
-          </Text>
-        ) : null}
+        <FieldMessage errorMessage={fieldState.error?.message} />
       </Column>
       <FormTextField
         control={control}

@@ -5,6 +5,8 @@ import { useIsOffline } from '../../../store/connectivitySlice';
 import { useUserId } from '../../auth/hooks/useUserId';
 import { ProfileLoaderContext } from '../createProfileLoader';
 
+const RETRY_INTERVAL_MS = 5000;
+
 function resolveProfile(id, cachedProfile) {
   if (cachedProfile === null) {
     return { id, displayName: 'Deleted player', photoUrl: null, isDeleted: true };
@@ -31,12 +33,19 @@ export function useProfiles(userIds) {
   const selectProfiles = useMemo(() => createProfilesSelector(userIds), [userIds]);
   const cachedProfiles = useSelector(selectProfiles, shallowEqual);
 
+  const isIncomplete = cachedProfiles.includes(undefined);
+
   useEffect(() => {
-    if (!isOffline) {
-      // The player's own profile has a listener.
-      requestProfiles(userIds.filter(id => id !== ownId));
+    if (isOffline) {
+      return undefined;
     }
-  }, [requestProfiles, userIds, ownId, isOffline]);
+    // The player's own profile has a listener.
+    const requestOtherProfiles = () => requestProfiles(userIds.filter(id => id !== ownId));
+    requestOtherProfiles();
+    // A read can fail in an outage too short to count as offline.
+    const timer = isIncomplete ? setInterval(requestOtherProfiles, RETRY_INTERVAL_MS) : undefined;
+    return () => clearInterval(timer);
+  }, [requestProfiles, userIds, ownId, isOffline, isIncomplete]);
 
   return useMemo(
     () => userIds.map((id, index) => resolveProfile(id, cachedProfiles[index])),

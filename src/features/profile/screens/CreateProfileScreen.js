@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ActionBar, Button, Column, Screen, TabHeader } from '../../../components';
+import { Button, Screen, SubmitBar, TabHeader } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
 import { getGoogleDisplayName } from '../../auth/authApi';
 import { useSignOut } from '../../auth/hooks/useSignOut';
@@ -12,8 +12,11 @@ export function CreateProfileScreen() {
   const signOut = useSignOut();
   // An interrupted deletion leaves a revoked account with no profile, and can be finished here.
   const [isRevoked, setIsRevoked] = useState(false);
-  const { control, submit, isPending, isSaved } = useProfileForm({
+  // The screen stays until the profile's listener receives it.
+  const [isSaved, setIsSaved] = useState(false);
+  const { control, submit, isPending } = useProfileForm({
     displayName: getGoogleDisplayName(firebase),
+    onSuccess: () => setIsSaved(true),
     onError: error => setIsRevoked(error.details?.variant === 'account-revoked'),
   });
 
@@ -23,16 +26,13 @@ export function CreateProfileScreen() {
         <TabHeader title="Welcome to Five Side" subtitle="How should your teammates see you?" />
       }
       footer={
-        <ActionBar offlineAction="create your profile">
-          <Column isFlexible>
-            <Button
-              title="Let's play"
-              requiresConnection
-              isLoading={isPending || isSaved}
-              onPress={submit}
-            />
-          </Column>
-        </ActionBar>
+        <SubmitBar
+          offlineAction="create your profile"
+          title="Let's play"
+
+          isLoading={isPending || isSaved}
+          onPress={submit}
+        />
       }
     >
       <ProfileFields control={control} onSubmit={submit} />

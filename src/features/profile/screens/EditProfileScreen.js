@@ -1,43 +1,27 @@
-import { useEffect } from 'react';
-import {
-  ActionBar,
-  Button,
-  Column,
-  DiscardChangesGuard,
-  Screen,
-  StackHeader,
-} from '../../../components';
+import { DiscardChangesGuard, Screen, StackHeader, SubmitBar } from '../../../components';
+import { useLeaveAfterSave } from '../../../hooks/useLeaveAfterSave';
 import { ProfileFields } from '../components/ProfileFields';
 import { useOwnProfile } from '../hooks/useOwnProfile';
 import { useProfileForm } from '../hooks/useProfileForm';
 
 export function EditProfileScreen({ navigation }) {
   const { data: profile } = useOwnProfile();
-  const { control, submit, isPending, isSaved, hasChanges } = useProfileForm({
+  const { isLeaving, leaveWith } = useLeaveAfterSave();
+  const { control, submit, isPending, isDirty } = useProfileForm({
     displayName: profile.displayName,
     successMessage: 'Profile saved',
+    onSuccess: () => leaveWith(navigation.goBack),
   });
-
-  // Leaves after the render in which the guard stands down.
-  useEffect(() => {
-    if (isSaved) {
-      navigation.goBack();
-    }
-  }, [isSaved, navigation]);
 
   return (
     <Screen
       header={<StackHeader title="Edit profile" />}
       footer={
-        <ActionBar offlineAction="save">
-          <Column isFlexible>
-            <Button title="Save" requiresConnection isLoading={isPending} onPress={submit} />
-          </Column>
-        </ActionBar>
+        <SubmitBar offlineAction="save" title="Save" isLoading={isPending} onPress={submit} />
       }
     >
       <ProfileFields control={control} savedPhotoUrl={profile.photoUrl} onSubmit={submit} />
-      <DiscardChangesGuard hasChanges={hasChanges} />
+      <DiscardChangesGuard hasChanges={isDirty && !isLeaving} />
     </Screen>
   );
 }

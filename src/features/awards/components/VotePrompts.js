@@ -1,21 +1,15 @@
 import { getVotingStatus } from '@five-side/functions/domain';
-import { useNavigation } from '@react-navigation/native';
 import { SectionHeader } from '../../../components';
 import { useNow } from '../../../hooks/useNow';
 import { useUserId } from '../../auth/hooks/useUserId';
 import { useRecentMatches } from '../hooks/useRecentMatches';
-import { PastMatchCard } from './PastMatchCard';
 import { VotePrompt } from './VotePrompt';
 
-/** Home's open votes and last match. It renders nothing until the player has a past match. */
-export function RecentMatches() {
-  const navigation = useNavigation();
+/** Home's open votes. It renders nothing when there is none. */
+export function VotePrompts() {
   const userId = useUserId();
   const now = useNow();
-  const { data: matches } = useRecentMatches();
-  if (!matches?.length) {
-    return null;
-  }
+  const { data: matches = [] } = useRecentMatches();
   const votableMatches = matches.filter(match => getVotingStatus(match, userId, now) === 'open');
   return (
     <>
@@ -23,13 +17,6 @@ export function RecentMatches() {
       {votableMatches.map(match => (
         <VotePrompt key={match.id} match={match} />
       ))}
-      <SectionHeader
-        title="Last match"
-        actionTitle="See all"
-        actionLabel="See all past matches"
-        onActionPress={() => navigation.navigate('PastMatches')}
-      />
-      <PastMatchCard match={matches[0]} />
     </>
   );
 }
