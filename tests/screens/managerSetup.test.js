@@ -81,7 +81,7 @@ describe('complex editor', () => {
     await app.press('Save changes');
     await app.findByText('Complex saved');
 
-    await waitFor(() => expect(app.queryByLabelText('Save changes')).toBeNull());
+    await waitFor(() => expect(app.queryByLabelText('Save changes')).not.toBeOnTheScreen());
     expect(await readDocument(`complexes/${complex.id}`)).toMatchObject({
       lat: 45.764043,
       lng: 4.8357,

@@ -57,6 +57,26 @@ describe('with permission', () => {
     expect(await app.findByRole('heading', { name: 'Dome Legends' })).toBeOnTheScreen();
   });
 
+  it('closes an open sheet when a press opens another screen', async () => {
+    await app.press('Profile');
+    await app.press('Appearance');
+    await app.findByLabelText('Dark');
+    await sendPush('matchCancelled');
+    await waitFor(() => expect(phone.displayed.size).toBe(1));
+
+    act(() => phone.press([...phone.displayed.keys()][0]));
+
+    await app.findByLabelText('Match options');
+    expect(app.queryByLabelText('Dark')).not.toBeOnTheScreen();
+  });
+
+  it('marks the Friends tab for a friend request, until that tab is opened', async () => {
+    await sendPush('friendRequest');
+    await app.findByHintText('New friend request');
+    await app.press('Friends');
+    await waitFor(() => expect(app.queryByHintText('New friend request')).not.toBeOnTheScreen());
+  });
+
   it('lists notifications under the bell, and clears its count', async () => {
     await app.press('Notifications, 1 unread');
     expect(await app.findByLabelText(/^New, Ines Moreau joined your match/)).toBeOnTheScreen();

@@ -115,8 +115,11 @@ it('drops the cached messages of a player who was removed while the app was clos
 });
 
 it('shows on Home a message that was rejected after its sender was removed', async () => {
-  const app = await renderSeenChat(ines);
+  let app = await renderSeenChat(ines);
+  await app.press('Back');
   app.setConnected(false);
+  app = await app.restart();
+  await openChat(app, match);
   await sendMessage(app, 'Running late');
   await app.press('Back');
   await updateDocument(`matches/${match.id}`, { joinedIds: [sam.id], memberIds: [sam.id] });

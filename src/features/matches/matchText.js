@@ -5,6 +5,8 @@ import {
   formatTime,
   getCostShares,
   getRemainingCapacity,
+  hasEnded,
+  hasStarted,
   isRosterOpen,
 } from '@five-side/functions/domain';
 import { TEAM_NAMES } from './teamNames';
@@ -16,6 +18,18 @@ export function getMatchTitle(match) {
 /** Returns "Tue 9 Feb, 20:00–21:00". */
 export function formatMatchTimes({ startsAt, endsAt, timezone }) {
   return `${formatDateTime(startsAt, timezone)}–${formatTime(endsAt, timezone)}`;
+}
+
+/** Returns null before the match starts. */
+export function getProgressText(match, now) {
+  if (hasEnded(match, now)) {
+    return 'Full time';
+  }
+  return hasStarted(match, now) ? 'Playing now' : null;
+}
+
+export function formatPaymentTerms({ usedFreeGame, price, currency }) {
+  return usedFreeGame ? 'Free game' : `${formatPrice(price, currency)} at the complex`;
 }
 
 /** Returns "€16 each" or "8 pay €8.89, 1 pays €8.88". */

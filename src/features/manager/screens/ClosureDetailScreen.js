@@ -14,6 +14,7 @@ import {
   SectionHeader,
   StackHeader,
 } from '../../../components';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { formatClosureDates, formatClosurePitches } from '../closureText';
 import { BookingRow } from '../components/BookingRow';
 import { CancelBookingDialog } from '../components/CancelBookingDialog';
@@ -27,6 +28,7 @@ export function ClosureDetailScreen({ navigation, route }) {
   const { closure } = route.params;
   const { complex, pitches } = useManagedComplex();
   const { bookings, queries } = useUpcomingBookings(complex);
+  const closeScreen = useCloseScreen();
   const [matchToCancel, setMatchToCancel] = useState(null);
   const coveredBookings = bookings?.filter(booking => isCoveredByClosure(closure, booking)) ?? [];
   const bookingCount = formatCount(coveredBookings.length, 'booking');
@@ -95,7 +97,7 @@ export function ClosureDetailScreen({ navigation, route }) {
           <RemoveClosureButton
             complexId={complex.id}
             closureId={closure.id}
-            onRemoved={navigation.goBack}
+            onRemoved={closeScreen}
           />
         }
       />

@@ -5,15 +5,21 @@ import {
 } from '@five-side/functions/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Chip, DiscardChangesGuard, Row, Screen, StackHeader } from '../../../components';
+import {
+  Chip,
+  DiscardChangesGuard,
+  LabelledField,
+  Row,
+  Screen,
+  StackHeader,
+} from '../../../components';
+import { useLeaveAfterSave } from '../../../hooks/useLeaveAfterSave';
 import { useMutation } from '../../../hooks/useMutation';
 import { useNewDocumentId } from '../../../hooks/useNewDocumentId';
 import { useNow } from '../../../hooks/useNow';
 import { formatClosureDates } from '../closureText';
-import { LabelledField } from '../components/forms/LabelledField';
 import { SaveBar } from '../components/forms/SaveBar';
 import { MonthCalendar } from '../components/MonthCalendar';
-import { useLeaveAfterSave } from '../hooks/useLeaveAfterSave';
 import { useManagedComplex } from '../hooks/useManagedComplex';
 import { useUpcomingBookings } from '../hooks/useUpcomingBookings';
 import { addClosure } from '../managerApi';

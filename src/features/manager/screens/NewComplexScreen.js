@@ -1,10 +1,10 @@
 import { DiscardChangesGuard, Screen, StackHeader } from '../../../components';
+import { useLeaveAfterSave } from '../../../hooks/useLeaveAfterSave';
 import { useNewDocumentId } from '../../../hooks/useNewDocumentId';
 import { ComplexFields } from '../components/forms/ComplexFields';
 import { SaveBar } from '../components/forms/SaveBar';
 import { useComplexForm } from '../hooks/useComplexForm';
 import { useFormSubmission } from '../hooks/useFormSubmission';
-import { useLeaveAfterSave } from '../hooks/useLeaveAfterSave';
 import { saveComplex } from '../managerApi';
 
 export function NewComplexScreen({ navigation }) {

@@ -1,11 +1,11 @@
 import { Card, DiscardChangesGuard, FormTextField, Screen, StackHeader } from '../../../components';
+import { useLeaveAfterSave } from '../../../hooks/useLeaveAfterSave';
 import { useNewDocumentId } from '../../../hooks/useNewDocumentId';
 import { FormSwitchRow } from '../components/forms/FormSwitchRow';
 import { PeakPriceSection } from '../components/forms/PeakPriceSection';
 import { PriceField } from '../components/forms/PriceField';
 import { SaveBar } from '../components/forms/SaveBar';
 import { useFormSubmission } from '../hooks/useFormSubmission';
-import { useLeaveAfterSave } from '../hooks/useLeaveAfterSave';
 import { useManagedComplex } from '../hooks/useManagedComplex';
 import { usePitchForm } from '../hooks/usePitchForm';
 import { savePitch } from '../managerApi';

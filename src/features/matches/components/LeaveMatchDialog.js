@@ -1,6 +1,6 @@
 import { ConfirmDialog } from '../../../components';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useMutation } from '../../../hooks/useMutation';
-import { useCloseScreen } from '../hooks/useCloseScreen';
 import { leaveMatch } from '../matchesApi';
 
 export function LeaveMatchDialog({ match, onClose }) {

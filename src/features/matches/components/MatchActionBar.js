@@ -7,10 +7,10 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { ActionBar, Button, Column, Row } from '../../../components';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useUserId } from '../../auth/hooks/useUserId';
-import { useReplay } from '../../booking/hooks/useReplay';
+import { ReplayButton } from '../../awards/components/ReplayButton';
 import { useInviteLink } from '../../invites/hooks/useInviteLink';
-import { useCloseScreen } from '../hooks/useCloseScreen';
 import { InvitationActions } from './InvitationActions';
 
 function BringFriendsBar({ matchId }) {
@@ -42,17 +42,13 @@ function BringFriendsBar({ matchId }) {
 }
 
 function ReplayBar({ match }) {
-  const { startReplay, isPending } = useReplay();
   return (
     <ActionBar offlineAction="replay">
       <Column isFlexible>
-        <Button
-          title="Replay"
-          icon="replay"
+        <ReplayButton
+          match={match}
+          label="Replay"
           variant={hasResults(match) ? 'primary' : 'secondary'}
-          requiresConnection
-          isLoading={isPending}
-          onPress={() => startReplay(match)}
         />
       </Column>
     </ActionBar>

@@ -3,14 +3,14 @@ import { Badge, PitchArtwork, Row, Text } from '../../../components';
 import { SPACING } from '../../../theme';
 
 /** The green head of a match card. Put it first in a `Card` with `isFlush`. */
-export function MatchBanner({ overline, badgeText, badgeIcon = 'clock-outline', title, subtitle }) {
+export function MatchBanner({ overline, badgeText, title, subtitle }) {
   return (
     <PitchArtwork lineOpacity={0.16} style={styles.banner}>
       <Row gap="sm">
         <Text variant="overline" color="accent" numberOfLines={2} style={styles.overline}>
           {overline}
         </Text>
-        {badgeText ? <Badge tone="turf" icon={badgeIcon} text={badgeText} /> : null}
+        {badgeText ? <Badge tone="turf" icon="clock-outline" text={badgeText} /> : null}
       </Row>
       <View>
         <Text variant="hero" color="onTurf">

@@ -1,19 +1,16 @@
 import {
-  formatInTimezone,
   formatPlacesLeft,
-  formatPrice,
-  formatRelativeDay,
   getRemainingCapacity,
-  hasStarted,
   isPlayedOrClosed,
   isRosterOpen,
 } from '@five-side/functions/domain';
 import { StyleSheet } from 'react-native';
 import { Card, Column, Row, Text } from '../../../components';
 import { SPACING } from '../../../theme';
+import { formatPaymentTerms, getProgressText } from '../matchText';
 import { CapacityBar } from './CapacityBar';
 import { CostShare } from './CostShare';
-import { MatchBanner } from './MatchBanner';
+import { KickOffBanner } from './KickOffBanner';
 
 function getStateTitle(match, now) {
   if (match.state === 'cancelled') {
@@ -22,23 +19,15 @@ function getStateTitle(match, now) {
   if (match.state !== 'upcoming') {
     return 'Played';
   }
-  if (now >= match.endsAt) {
-    return 'Full time';
-  }
-  return hasStarted(match, now) ? 'Playing now' : 'Upcoming';
+  return getProgressText(match, now) ?? 'Upcoming';
 }
 
 export function MatchSummaryCard({ match, now }) {
-  const { startsAt, timezone, joinedIds } = match;
+  const { joinedIds } = match;
   const isPlayed = isPlayedOrClosed(match);
   return (
     <Card isFlush>
-      <MatchBanner
-        overline={getStateTitle(match, now)}
-        badgeText={formatRelativeDay(startsAt, timezone, now, 'D MMM')}
-        title={formatInTimezone(startsAt, timezone, 'ddd HH:mm')}
-        subtitle={`${match.complexName} · ${match.pitchName}`}
-      />
+      <KickOffBanner match={match} now={now} overline={getStateTitle(match, now)} />
       {match.state === 'cancelled' ? null : (
         <Column gap="sm" style={styles.details}>
           <Row gap="xs" isSpread canWrap>
@@ -48,11 +37,7 @@ export function MatchSummaryCard({ match, now }) {
                 <Text color="textMuted">{`· ${formatPlacesLeft(getRemainingCapacity(match))}`}</Text>
               ) : null}
             </Row>
-            <Text color="textMuted">
-              {match.usedFreeGame
-                ? 'Free game'
-                : `${formatPrice(match.price, match.currency)} at the complex`}
-            </Text>
+            <Text color="textMuted">{formatPaymentTerms(match)}</Text>
           </Row>
           <CapacityBar joinedCount={joinedIds.length} maxPlayers={match.maxPlayers} />
           {match.price > 0 && !match.usedFreeGame ? <CostShare match={match} /> : null}

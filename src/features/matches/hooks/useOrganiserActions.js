@@ -27,7 +27,7 @@ function getCancellationSubtitle(match, phoneNumber, now) {
     return `Possible until ${formatDateTime(getCancellationDeadline(match), match.timezone)}`;
   }
   const advice = phoneNumber ? `Call the complex on ${phoneNumber}.` : 'Contact the complex.';
-  return `Cancelling closed 24 hours before the start. ${advice}`;
+  return `Cancelling closed 24 hours before kick-off. ${advice}`;
 }
 
 /** Returns the organiser's `ActionSheet` entries: `toolActions`, and `cancelActions` to put last. */
@@ -61,7 +61,7 @@ export function useOrganiserActions({ match, now, openOverlay }) {
         onPress: () => openOverlay('handover'),
       },
     canRecordScore(match, now) && {
-      title: match.score ? 'Change the score' : 'Record the score',
+      title: match.score ? 'Change the score' : 'Add the score',
       icon: 'scoreboard-outline',
       requiresConnection: true,
       onPress: () => openOverlay('score'),

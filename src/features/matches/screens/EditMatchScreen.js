@@ -1,18 +1,16 @@
 import { getMinimumCapacity, updateMatchSchema } from '@five-side/functions/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import {
-  ActionBar,
-  Button,
-  Column,
   DiscardChangesGuard,
   FormTextField,
   Notice,
   Screen,
   StackHeader,
+  SubmitBar,
 } from '../../../components';
+import { useLeaveAfterSave } from '../../../hooks/useLeaveAfterSave';
 import { useMutation } from '../../../hooks/useMutation';
 import { MaxPlayersField } from '../../booking/components/MaxPlayersField';
 import { MatchLoader } from '../components/MatchLoader';
@@ -22,37 +20,27 @@ const TITLE = 'Edit match';
 
 function EditMatch({ match }) {
   const navigation = useNavigation();
-  const [isSaved, setIsSaved] = useState(false);
+  const { isLeaving, leaveWith } = useLeaveAfterSave();
   const { control, handleSubmit, formState } = useForm({
     resolver: yupResolver(updateMatchSchema),
     defaultValues: { matchId: match.id, title: match.title ?? '', maxPlayers: match.maxPlayers },
   });
   const { mutate, isPending } = useMutation(updateMatch, {
     successMessage: 'Match updated',
-    onSuccess: () => setIsSaved(true),
+    onSuccess: () => leaveWith(navigation.goBack),
   });
-
-  // Leaves after the render in which the guard is released.
-  useEffect(() => {
-    if (isSaved) {
-      navigation.goBack();
-    }
-  }, [isSaved, navigation]);
 
   return (
     <Screen
       header={<StackHeader title={TITLE} />}
       footer={
-        <ActionBar offlineAction="save">
-          <Column isFlexible>
-            <Button
-              title="Save changes"
-              requiresConnection
-              isLoading={isPending}
-              onPress={handleSubmit(mutate)}
-            />
-          </Column>
-        </ActionBar>
+        <SubmitBar
+          offlineAction="save"
+          title="Save changes"
+
+          isLoading={isPending}
+          onPress={handleSubmit(mutate)}
+        />
       }
     >
       <FormTextField
@@ -71,7 +59,7 @@ function EditMatch({ match }) {
       {match.waitlistIds.length > 0 ? (
         <Notice message="New places go to the waiting list first, in order." />
       ) : null}
-      <DiscardChangesGuard hasChanges={formState.isDirty && !isSaved} />
+      <DiscardChangesGuard hasChanges={formState.isDirty && !isLeaving} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { LabelledField } from './LabelledField';
+import { LabelledField } from '../../../../components';
 import { OptionSheet } from './OptionSheet';
 import { PickerButton } from './PickerButton';
 

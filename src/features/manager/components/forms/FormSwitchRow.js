@@ -1,6 +1,5 @@
 import { useController } from 'react-hook-form';
-import { SwitchRow } from '../../../../components';
-import { FieldMessage } from './FieldMessage';
+import { FieldMessage, SwitchRow } from '../../../../components';
 
 /** A `SwitchRow` bound to the react-hook-form field `name`. */
 export function FormSwitchRow({ control, name, ...rowProps }) {

@@ -1,11 +1,9 @@
 import { formatWeekday, WEEKDAYS } from '@five-side/functions/domain';
 import { useController, useWatch } from 'react-hook-form';
-import { Card, Chip, Row } from '../../../../components';
+import { Card, Chip, FieldMessage, LabelledField, Row } from '../../../../components';
 import { toggleItem } from '../../toggleItem';
-import { FieldMessage } from './FieldMessage';
 import { FieldPair } from './FieldPair';
 import { FormSwitchRow } from './FormSwitchRow';
-import { LabelledField } from './LabelledField';
 import { PriceField } from './PriceField';
 import { TimeButton } from './TimeButton';
 

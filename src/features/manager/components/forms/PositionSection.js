@@ -2,12 +2,11 @@ import { complexFormSchema, roundCoordinate } from '@five-side/functions/domain'
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { Button, Notice } from '../../../../components';
+import { Button, FieldMessage, Notice } from '../../../../components';
 import { useServices } from '../../../../services/ServicesContext';
 import { RADII } from '../../../../theme';
 import { StaticMap } from '../../../map/components/StaticMap';
 import { CoordinateField } from './CoordinateField';
-import { FieldMessage } from './FieldMessage';
 import { FieldPair } from './FieldPair';
 import { FormSection } from './FormSection';
 

@@ -4,8 +4,7 @@ import {
   formatCount,
   formatWeekday,
 } from '@five-side/functions/domain';
-import { Column, IconButton, Row, SwitchRow } from '../../../../components';
-import { FieldMessage } from '../forms/FieldMessage';
+import { Column, FieldMessage, IconButton, Row, SwitchRow } from '../../../../components';
 import { FieldPair } from '../forms/FieldPair';
 import { TimeButton } from '../forms/TimeButton';
 

@@ -1,6 +1,13 @@
 import { formatWeekday, LIMITS } from '@five-side/functions/domain';
-import { Card, Column, Row, Stepper, Text, useSnackbar } from '../../../../components';
-import { FieldMessage } from '../forms/FieldMessage';
+import {
+  Card,
+  Column,
+  FieldMessage,
+  Row,
+  Stepper,
+  Text,
+  useSnackbar,
+} from '../../../../components';
 import { WeekdayHours } from './WeekdayHours';
 
 const SLOT_DURATION_STEP_MINUTES = 5;
