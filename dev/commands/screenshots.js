@@ -30,6 +30,7 @@ function parseOptions() {
       theme: { type: 'string' },
       size: { type: 'string' },
       scale: { type: 'string', default: '1' },
+      'font-scale': { type: 'string', default: '1' },
     },
   });
   const themes = selectValues('theme', values.theme, THEMES);
@@ -38,11 +39,12 @@ function parseOptions() {
     filters: positionals,
     variants: sizes.flatMap(size => themes.map(theme => ({ theme, size }))),
     deviceScaleFactor: Number(values.scale),
+    fontScale: Number(values['font-scale']),
   };
 }
 
 await runCommand(async addCleanup => {
-  const { filters, variants, deviceScaleFactor } = parseOptions();
+  const { filters, variants, deviceScaleFactor, fontScale } = parseOptions();
   const scenarios = await loadScenarios(filters);
   if (scenarios.length === 0) {
     throw new CommandError(`No scenario matches: ${filters.join(', ')}`);
@@ -74,7 +76,7 @@ await runCommand(async addCleanup => {
 
   let failedCount = 0;
   for (const scenario of scenarios) {
-    const problems = await runScenario(scenario, { context, sheetPage, variants });
+    const problems = await runScenario(scenario, { context, sheetPage, variants, fontScale });
     failedCount += Number(problems.length > 0);
     console.log(`${problems.length > 0 ? 'FAIL' : 'ok  '} ${scenario.id}`);
     problems.forEach(text =>

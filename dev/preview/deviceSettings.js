@@ -4,4 +4,5 @@ export const DEFAULT_DEVICE_SETTINGS = {
   googleSignIn: 'granted', // or 'cancelled', 'refused'
   location: 'granted', // or 'refused', 'unavailable'
   notifications: 'granted', // or 'refused'
+  fontScale: 1, // up to 2
 };

@@ -1,14 +1,3 @@
-function scaleTextInPage(scale) {
-  const styles = [...document.querySelectorAll('[dir=auto], [dir=auto] *, input, textarea')]
-    .map(element => ({ element, style: getComputedStyle(element) }))
-    .filter(({ element, style }) => !element.closest('svg') && !style.fontFamily.includes('Icons'))
-    .map(({ element, style: { fontSize, lineHeight } }) => ({ element, fontSize, lineHeight }));
-  for (const { element, fontSize, lineHeight } of styles) {
-    element.style.fontSize = `calc(${fontSize} * ${scale})`;
-    element.style.lineHeight = lineHeight === 'normal' ? '' : `calc(${lineHeight} * ${scale})`;
-  }
-}
-
 /** Helpers that act on the simulated phone of a loaded page. */
 export function createDeviceControls(page) {
   const callDevice = (method, ...args) =>
@@ -30,7 +19,6 @@ export function createDeviceControls(page) {
     openLink: url => callDevice('openLink', url),
     pressNotification: data => callDevice('pressNotification', data),
     getDeviceEntries: async () => (await callDevice('getState')).entries,
-    /** Enlarges the text on screen. Unlike a phone, it ignores `maxFontSizeMultiplier`. */
-    scaleText: scale => page.evaluate(scaleTextInPage, scale),
+    scaleText: fontScale => callDevice('updateSettings', { fontScale }),
   };
 }

@@ -22,12 +22,13 @@ function getLaunchOptions({ account: accountId = TEST_ACCOUNTS[0].id, settings }
  * Runs one scenario in a new page, and returns its problems as strings. A scenario is
  * `{ name, account?, settings?, setUp?, steps? }`; docs/preview.md describes each.
  */
-export async function runScenario(scenario, { context, sheetPage, variants }) {
+export async function runScenario(scenario, { context, sheetPage, variants, fontScale }) {
   const directory = `${OUTPUT_DIRECTORY}/${scenario.feature}`;
   const failurePath = `${directory}/${scenario.name}-failed.png`;
   const page = await context.newPage();
   const problems = collectConsoleProblems(page);
   const faultControls = createFaultControls(page);
+  const settings = { fontScale, ...scenario.settings };
   let hasCaptured = false;
 
   async function capture(suffix) {
@@ -41,7 +42,7 @@ export async function runScenario(scenario, { context, sheetPage, variants }) {
     await rm(failurePath, { force: true });
     const data = (await scenario.setUp?.(faultControls)) ?? {};
     await page.setViewportSize(PHONE_SIZES[variants[0].size]);
-    await page.goto(getDevicePath(getLaunchOptions(scenario, data)));
+    await page.goto(getDevicePath(getLaunchOptions({ ...scenario, settings }, data)));
     await scenario.steps?.({
       page,
       data,

@@ -11,11 +11,13 @@ import { parseLaunchOptions } from '../launchOptions.js';
 import { createDevice } from './createDevice.js';
 import { createPreviewServices } from './createPreviewServices.js';
 import { PreviewPhone } from './PreviewPhone.js';
+import { simulateFontScale } from './simulateFontScale.js';
 
 const { account, shouldSignIn, settings } = parseLaunchOptions(location.hash);
 const device = createDevice(settings);
 const navigationRef = createNavigationContainerRef();
 Object.assign(window, { device, navigationRef });
+simulateFontScale(device);
 
 async function startApp() {
   // Named after the account, so that each account keeps its own session.

@@ -6,6 +6,7 @@ const CONTROLS = [
   { name: 'network', label: 'Network', options: ['online', 'offline'] },
   { name: 'theme', label: 'System theme', options: ['light', 'dark'] },
   { name: 'size', label: 'Screen', options: Object.keys(PHONE_SIZES) },
+  { name: 'fontScale', label: 'Font scale', options: [1, 1.5, 2] },
   { name: 'notifications', label: 'Notifications', options: ['granted', 'refused'] },
   { name: 'location', label: 'Location', options: ['granted', 'refused', 'unavailable'] },
   { name: 'googleSignIn', label: 'Google', options: ['granted', 'cancelled', 'refused'] },

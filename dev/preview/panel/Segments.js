@@ -5,7 +5,7 @@ export function Segments({ label, options, value, onChange }) {
       <div className="segments">
         {options.map(option => (
           <button key={option} aria-pressed={option === value} onClick={() => onChange(option)}>
-            {option[0].toUpperCase() + option.slice(1)}
+            {String(option).replace(/^./, letter => letter.toUpperCase())}
           </button>
         ))}
       </div>

@@ -24,6 +24,12 @@ textarea {
   outline: none;
 }
 
+/* Text under a font scale other than 1. See simulateFontScale.js. */
+[data-scaled] {
+  font-size: var(--font-size) !important;
+  line-height: var(--line-height) !important;
+}
+
 /* The status bar and home indicator, in black or white against whatever lies under them. */
 .system-bars {
   --status-top: calc(var(--inset-top) * 0.6 - 7px);

@@ -1,4 +1,4 @@
-import { createTestUser } from '../../factories/index.js';
+import { createTestUser } from '../factories.js';
 
 export default [
   {

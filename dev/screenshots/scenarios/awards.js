@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import { AWARDS } from '../../../functions/src/domain/index.js';
-import { createTestUser, getLocalTime, seedComplex, seedMatch } from '../../factories/index.js';
+import { createTestUser, getLocalTime, seedComplex, seedMatch } from '../factories.js';
 import { OUTPUT_DIRECTORY } from '../runScenario.js';
 
 const COMMIT_URL_PATTERN = /documents:commit/;

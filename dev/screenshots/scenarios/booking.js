@@ -2,10 +2,11 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { HOUR_MS } from '../../../functions/src/domain/index.js';
 import {
   createTestUser,
+  createTestUsers,
   seedBookableSlot,
   seedLoyaltyPoints,
   seedMatch,
-} from '../../factories/index.js';
+} from '../factories.js';
 
 function getWholeHourFromNow(hourCount) {
   return (Math.ceil(Date.now() / HOUR_MS) + hourCount) * HOUR_MS;
@@ -42,7 +43,7 @@ function createCancelScenario({ name, hoursBeforeStart, actionTitle, expectedTex
     async setUp() {
       const { account, complex } = await seedBooking({ isListed: false });
       const startsAt = getWholeHourFromNow(hoursBeforeStart);
-      const invited = [await createTestUser()];
+      const invited = await createTestUsers(1);
       return {
         account,
         match: await seedMatch({ organiser: account, invited, complex, startsAt }),

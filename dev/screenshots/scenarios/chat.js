@@ -1,6 +1,6 @@
 import { getFirestore } from 'firebase-admin/firestore';
 import { DAY_MS, MINUTE_MS } from '../../../functions/src/domain/index.js';
-import { createTestUser, seedMatch } from '../../factories/index.js';
+import { createTestUser, seedMatch } from '../factories.js';
 import { createNumberedMessages, seedChat } from '../../factories/messages.js';
 
 async function seedConversation(getMessages, displayName = 'Ines Moreau') {

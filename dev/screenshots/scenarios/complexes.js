@@ -1,5 +1,5 @@
 import { getFirestore } from 'firebase-admin/firestore';
-import { getLocalTime, seedComplex, seedPitch, seedSlot } from '../../factories/index.js';
+import { getLocalTime, seedComplex, seedPitch, seedSlot } from '../factories.js';
 
 async function seedExtremeComplex() {
   const complex = await seedComplex({
@@ -8,6 +8,7 @@ async function seedExtremeComplex() {
       "1248 Boulevard du Maréchal de Lattre de Tassigny, Zone d'activités des Trois Fontaines",
     city: 'Saint-Germain-lès-Corbeil',
     currency: 'CHF',
+    isListed: true,
     isPartner: true,
     pointsPerMatch: 250,
   });

@@ -1,4 +1,4 @@
-import { createTestUser, seedCommunityLink, seedFriendship } from '../../factories/index.js';
+import { createTestUser, seedCommunityLink, seedFriendship } from '../factories.js';
 
 const LONG_NAME = 'Maximiliana Wolfeschlegelstein';
 

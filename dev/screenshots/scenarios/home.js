@@ -4,7 +4,7 @@ import {
   getLocalTime,
   seedComplex,
   seedMatch,
-} from '../../factories/index.js';
+} from '../factories.js';
 
 export default [
   {

@@ -1,13 +1,12 @@
 import { seedAppInvite } from '../../factories/appInvites.js';
-import { createTestUser, createTestUsers, seedComplex, seedMatch } from '../../factories/index.js';
+import { createTestUser, createTestUsers, seedMatch } from '../factories.js';
 
 async function seedMatchInvite({ displayName, joinedCount, ...matchFields }) {
-  const [inviter, joined, complex] = await Promise.all([
+  const [inviter, joined] = await Promise.all([
     createTestUser({ displayName }),
     createTestUsers(joinedCount - 1),
-    seedComplex({ name: 'Canalside Arena', isListed: false }),
   ]);
-  const match = await seedMatch({ organiser: inviter, joined, complex, ...matchFields });
+  const match = await seedMatch({ organiser: inviter, joined, ...matchFields });
   return { code: await seedAppInvite({ inviter, match }) };
 }
 

@@ -1,4 +1,4 @@
-import { createTestUser, seedComplex, seedLoyaltyPoints } from '../../factories/index.js';
+import { createTestUser, seedComplex, seedLoyaltyPoints } from '../factories.js';
 
 const EXTREME_BALANCES = [
   {
@@ -36,7 +36,7 @@ export default [
       for (const { points, ...complexFields } of EXTREME_BALANCES) {
         await seedLoyaltyPoints({
           user: account,
-          complex: await seedComplex(complexFields),
+          complex: await seedComplex({ isListed: true, ...complexFields }),
           points,
         });
       }

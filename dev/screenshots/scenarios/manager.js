@@ -7,7 +7,7 @@ import {
   seedMatch,
   seedPitch,
   seedSlot,
-} from '../../factories/index.js';
+} from '../factories.js';
 
 const TIMEZONE = 'Europe/Paris';
 const LARGE_TEXT_TARGETS = {
@@ -153,8 +153,6 @@ export default [
         await scaleText(2);
         await page.getByText(text).last().scrollIntoViewIfNeeded();
         await capture(`${tabName.toLowerCase()}-large-text`);
-        // Scaling is cumulative.
-        await scaleText(0.5);
       }
     },
   },

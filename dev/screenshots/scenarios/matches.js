@@ -1,11 +1,18 @@
 import { HOUR_MS } from '../../../functions/src/domain/index.js';
-import { createTestUser, getLocalTime, seedFriendship, seedMatch } from '../../factories/index.js';
+import {
+  createTestUser,
+  getLocalTime,
+  PLAYER_NAMES,
+  seedFriendship,
+  seedMatch,
+} from '../factories.js';
 
 const NAMES = [
   'Maximiliano Fernández-Castillo',
   'Bartholomew Featherstonehaughs',
   'Anastasia Konstantinopoulou Ng',
-  ...'Ines Theo Karim Lucia Noah Yuki Priya Mateo Søren Diego Nico Zoe Omar Lena'.split(' '),
+  ...PLAYER_NAMES,
+  'Lena Fischer',
 ];
 
 function getButton(page, name) {
@@ -190,7 +197,7 @@ export default [
     setUp: seedExtremeMatch,
     async steps({ page, data, navigate }) {
       await navigate('Teams', { matchId: data.match.id });
-      await getButton(page, 'Ines, Yellow').click();
+      await getButton(page, /^Ines.*, Yellow/).click();
     },
   },
   {

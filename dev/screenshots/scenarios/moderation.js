@@ -1,4 +1,4 @@
-import { createTestUser, seedBlock, seedFriendship } from '../../factories/index.js';
+import { createTestUser, seedBlock, seedFriendship } from '../factories.js';
 
 function pressButton(page, name) {
   return page.getByRole('button', { name, exact: true }).click();

@@ -1,7 +1,7 @@
 import { createMatchPushes } from '../../../functions/src/core/pushes.js';
 import { NOTIFICATION_TYPES } from '../../../functions/src/domain/index.js';
 import { createInboxPushGateway } from '../../../functions/src/notifications/createInboxPushGateway.js';
-import { createTestUser, seedMatch } from '../../factories/index.js';
+import { createTestUser, seedMatch } from '../factories.js';
 
 async function createAccount() {
   return { account: await createTestUser() };
