@@ -1,7 +1,16 @@
 // The factories of dev/factories, with realistic default names in place of generated ones.
 import * as factories from '../factories/index.js';
 
-export * from '../factories/index.js';
+export {
+  getLocalTime,
+  seedBlock,
+  seedBookableSlot,
+  seedCommunityLink,
+  seedFriendship,
+  seedLoyaltyPoints,
+  seedPitch,
+  seedSlot,
+} from '../factories/index.js';
 
 export const PLAYER_NAMES = [
   'Ines Moreau',

@@ -49,6 +49,14 @@ it("shows a booking and the day's figures as soon as it is made", async () => {
   expect(app.getByLabelText('To collect: €80')).toBeOnTheScreen();
 });
 
+it('opens on the bookings, without the free slots', async () => {
+  await Promise.all([seedFreeSlots(18), seedBooking(3)]);
+  const app = await openDay(3);
+  await app.findByLabelText(/^19:00, Theo Grant/);
+
+  expect(app.queryByLabelText(/^18:00, Free/)).not.toBeOnTheScreen();
+});
+
 it('limits the list and the figures to the filtered pitch', async () => {
   const rooftop = await seedPitch({ complex, name: 'Rooftop' });
   await Promise.all([seedBooking(3), seedBooking(3, { pitch: rooftop, usedFreeGame: true })]);
@@ -98,6 +106,7 @@ it('requires a reason to cancel a booking', async () => {
 it('enters a phone booking with a private note, and unblocks it', async () => {
   await seedFreeSlots(19);
   const app = await openDay(3);
+  await app.press('Block a slot');
   await app.press('Block slot, 19:00, Pitch 1');
   await app.press('Phone booking');
   await app.type('Private note', 'Mr Diallo');
@@ -106,6 +115,7 @@ it('enters a phone booking with a private note, and unblocks it', async () => {
   await app.findByLabelText('19:00, Mr Diallo, Pitch 1 · Phone booking · €80');
   await app.press('Unblock, 19:00, Pitch 1');
   await app.press('Remove');
+  await app.press('Free slots');
 
   expect(await app.findByLabelText('Block slot, 19:00, Pitch 1')).toBeOnTheScreen();
 });
@@ -113,6 +123,7 @@ it('enters a phone booking with a private note, and unblocks it', async () => {
 it('blocks several selected slots at once', async () => {
   await seedFreeSlots(18, 19, 20);
   const app = await openDay(3);
+  await app.press('Block a slot');
   await app.press('Select slots');
   await app.press('Select all');
   await app.press(/^19:00, Free/);
@@ -128,6 +139,7 @@ it('blocks several selected slots at once', async () => {
 it('keeps the day on screen and disables its actions offline', async () => {
   await seedFreeSlots(19);
   const app = await openDay(3);
+  await app.press('Free slots');
   const blockButton = await app.findByLabelText('Block slot, 19:00, Pitch 1');
   app.setConnected(false);
 

@@ -11,7 +11,7 @@ import {
 
 const TIMEZONE = 'Europe/Paris';
 const LARGE_TEXT_TARGETS = {
-  Day: 'Block slot',
+  Day: 'Unblock',
   Pitches: 'per slot',
   Hours: 'Monday',
   Complex: 'Latitude',
@@ -78,8 +78,11 @@ export default [
     account: 'manager',
     async steps({ page, navigate, capture, goOffline }) {
       await navigate('ManagerConsole');
-      await waitForText(page, 'Hide free slots');
+      await waitForText(page, 'Phone booking');
       await capture();
+      await tap(page, 'Free slots', 'tab');
+      await capture('free-slots');
+      await tap(page, 'Bookings', 'tab');
       await tap(page, 'Go to a date');
       await capture('calendar');
       await tap(page, 'Back to today');
@@ -108,6 +111,7 @@ export default [
       await selectDay(page, 1);
       await waitForText(page, 'Phone booking');
       await capture('slots');
+      await tap(page, 'Free slots', 'tab');
       await tap(page, 'Select slots');
       await tap(page, 'Select all');
       await capture('selection');

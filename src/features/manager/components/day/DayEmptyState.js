@@ -2,17 +2,35 @@ import { getGeneratedDates, LIMITS } from '@five-side/functions/domain';
 import { useNavigation } from '@react-navigation/native';
 import { Button, EmptyState } from '../../../../components';
 
-export function DayEmptyState({ complex, businessDate, now, hasSlots }) {
+export function DayEmptyState({
+  complex,
+  businessDate,
+  now,
+  segment,
+  hasSlots,
+  hasFreeSlots,
+  onShowFreeSlots,
+}) {
   const navigation = useNavigation();
   const generatedDates = getGeneratedDates(complex, now);
 
   if (hasSlots || businessDate < generatedDates[0]) {
-    return (
+    return segment === 'free' ? (
+      <EmptyState
+        icon="calendar-check-outline"
+        title="No free slots"
+        message="Every slot on this day is taken or over."
+      />
+    ) : (
       <EmptyState
         icon="calendar-blank-outline"
         title="No bookings"
         message="Bookings and blocked slots for this day show up here."
-      />
+      >
+        {hasFreeSlots ? (
+          <Button title="Block a slot" variant="secondary" onPress={onShowFreeSlots} />
+        ) : null}
+      </EmptyState>
     );
   }
   if (businessDate > generatedDates.at(-1)) {

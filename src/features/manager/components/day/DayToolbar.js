@@ -1,46 +1,46 @@
 import { StyleSheet } from 'react-native';
-import { Button, Row } from '../../../../components';
-import { SPACING } from '../../../../theme';
+import { Button, Row, SegmentedControl } from '../../../../components';
+
+const SEGMENTS = [
+  { value: 'bookings', title: 'Bookings' },
+  { value: 'free', title: 'Free slots' },
+];
 
 function ToolbarLink(buttonProps) {
   return <Button variant="link" isCompact style={styles.link} {...buttonProps} />;
 }
 
 /** `selectedIds` is null outside selection mode. */
-export function DayToolbar({
-  selectableIds,
-  selectedIds,
-  onSelect,
-  showsFreeSlots,
-  onShowsFreeSlotsChange,
-}) {
+export function DayToolbar({ segment, onSegmentChange, selectableIds, selectedIds, onSelect }) {
   if (selectedIds) {
     return (
-      <Row isSpread canWrap style={styles.toolbar}>
+      <Row isSpread canWrap style={styles.selectionToolbar}>
         <ToolbarLink title="Select all" icon="check-all" onPress={() => onSelect(selectableIds)} />
-        <ToolbarLink title="Stop selecting" icon="close" onPress={() => onSelect(null)} />
+        <ToolbarLink title="Cancel" label="Stop selecting" onPress={() => onSelect(null)} />
       </Row>
     );
   }
   return (
-    <Row isSpread canWrap style={styles.toolbar}>
-      <ToolbarLink
-        title={showsFreeSlots ? 'Hide free slots' : 'Show free slots'}
-        icon={showsFreeSlots ? 'eye-off-outline' : 'eye-outline'}
-        onPress={() => onShowsFreeSlotsChange(!showsFreeSlots)}
+    <Row canWrap>
+      <SegmentedControl
+        segments={SEGMENTS}
+        value={segment}
+        onChange={onSegmentChange}
+        style={styles.segments}
       />
-      {selectableIds.length > 0 ? (
-        <ToolbarLink
-          title="Select slots"
-          icon="checkbox-multiple-marked-outline"
-          onPress={() => onSelect([])}
-        />
-      ) : null}
+      <ToolbarLink
+        title="Select"
+        label="Select slots"
+        isDisabled={selectableIds.length === 0}
+        onPress={() => onSelect([])}
+      />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: { marginVertical: -SPACING.sm },
+  // As tall as the segmented control, so that the list does not move when the mode changes.
+  selectionToolbar: { paddingVertical: 2 },
+  segments: { flexGrow: 1, flexBasis: 210 },
   link: { paddingHorizontal: 0 },
 });

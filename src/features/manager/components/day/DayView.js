@@ -26,7 +26,7 @@ export function DayView({ complex, pitches }) {
   const today = getCurrentBusinessDate(complex, now);
   const [businessDate, setBusinessDate] = useState(today);
   const [pitchId, setPitchId] = useState(null);
-  const [showsFreeSlots, setShowsFreeSlots] = useState(true);
+  const [segment, setSegment] = useState('bookings');
   const [openMatchId, setOpenMatchId] = useState(null);
   const [entriesToBlock, setEntriesToBlock] = useState(null);
   const { selectedIds, setSelectedIds, toggleSlot, endSelection } = useSlotSelection();
@@ -35,7 +35,7 @@ export function DayView({ complex, pitches }) {
   const currentEntries = (entries ?? []).filter(
     entry => !(isUnused(entry) && hasEnded(entry, now)),
   );
-  const visibleEntries = currentEntries.filter(entry => showsFreeSlots || !isUnused(entry));
+  const visibleEntries = currentEntries.filter(entry => isUnused(entry) === (segment === 'free'));
   const selectableEntries = visibleEntries.filter(
     entry => !entry.match && getEntryAction(entry, now),
   );
@@ -44,6 +44,11 @@ export function DayView({ complex, pitches }) {
   function selectDate(date) {
     setBusinessDate(date);
     endSelection();
+  }
+
+  function showBlockedSlots() {
+    endSelection();
+    setSegment('bookings');
   }
 
   const renderEntry = ({ item: entry }) => (
@@ -78,22 +83,20 @@ export function DayView({ complex, pitches }) {
     >
       <FlatList
         {...LIST_PROPS}
-        key={businessDate}
+        key={`${businessDate}-${segment}`}
         data={visibleEntries}
         renderItem={renderEntry}
         ListHeaderComponent={
           <Column gap="md">
             <DaySummary entries={entries} currency={complex.currency} />
             <PitchFilter pitches={pitches} pitchId={pitchId} onSelect={setPitchId} />
-            {currentEntries.some(entry => !entry.match) ? (
-              <DayToolbar
-                selectableIds={selectableEntries.map(({ id }) => id)}
-                selectedIds={selectedIds}
-                onSelect={setSelectedIds}
-                showsFreeSlots={showsFreeSlots}
-                onShowsFreeSlotsChange={setShowsFreeSlots}
-              />
-            ) : null}
+            <DayToolbar
+              segment={segment}
+              onSegmentChange={setSegment}
+              selectableIds={selectableEntries.map(({ id }) => id)}
+              selectedIds={selectedIds}
+              onSelect={setSelectedIds}
+            />
             <OfflineHint action="change bookings and slots" />
           </Column>
         }
@@ -103,7 +106,10 @@ export function DayView({ complex, pitches }) {
               complex={complex}
               businessDate={businessDate}
               now={now}
+              segment={segment}
               hasSlots={entries.length > 0}
+              hasFreeSlots={currentEntries.some(({ status }) => status === 'free')}
+              onShowFreeSlots={() => setSegment('free')}
             />
           ) : (
             <QueryFallback queries={queries} skeleton={<DaySkeleton />} />
@@ -116,7 +122,7 @@ export function DayView({ complex, pitches }) {
           entries={entriesToBlock}
           complex={complex}
           pitches={pitches}
-          onBlocked={endSelection}
+          onBlocked={showBlockedSlots}
           onClose={() => setEntriesToBlock(null)}
         />
       ) : null}

@@ -2,35 +2,23 @@ import { formatCount } from '@five-side/functions/domain';
 import { ActionBar, Button, Column } from '../../../../components';
 import { UnblockButton } from '../UnblockButton';
 
-/** Blocks the free slots among the selected `entries`, or unblocks the others. */
+/** The selected `entries` are either all free or all blocked. */
 export function SelectionBar({ entries, onBlock, onDone }) {
-  const freeEntries = entries.filter(({ status }) => status === 'free');
-  const blockedEntries = entries.filter(({ status }) => status !== 'free');
+  const slotCount = formatCount(entries.length, 'slot');
   return (
     <ActionBar offlineAction="change slots">
-      {blockedEntries.length > 0 ? (
-        <Column isFlexible>
-          <UnblockButton
-            title={`Unblock ${formatCount(blockedEntries.length, 'slot')}`}
-            slots={blockedEntries}
-            onUnblocked={onDone}
-          />
-        </Column>
-      ) : null}
-      {freeEntries.length > 0 || blockedEntries.length === 0 ? (
-        <Column isFlexible>
+      <Column isFlexible>
+        {entries.some(({ status }) => status !== 'free') ? (
+          <UnblockButton title={`Unblock ${slotCount}`} slots={entries} onUnblocked={onDone} />
+        ) : (
           <Button
-            title={
-              entries.length > 0
-                ? `Block ${formatCount(freeEntries.length, 'slot')}`
-                : 'Tap slots to select them'
-            }
+            title={entries.length > 0 ? `Block ${slotCount}` : 'Tap slots to select them'}
             requiresConnection
             isDisabled={entries.length === 0}
-            onPress={() => onBlock(freeEntries)}
+            onPress={() => onBlock(entries)}
           />
-        </Column>
-      ) : null}
+        )}
+      </Column>
     </ActionBar>
   );
 }
