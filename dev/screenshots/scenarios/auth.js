@@ -37,4 +37,9 @@ export default [
       await capture('submitting');
     },
   },
+  {
+    name: 'profile-error',
+    setUp: ({ failReads }) => failReads('profiles'),
+    steps: ({ page }) => page.getByRole('button', { name: 'Retry' }).waitFor(),
+  },
 ];

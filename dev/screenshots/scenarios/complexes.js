@@ -76,7 +76,7 @@ export default [
   },
   {
     name: 'detail',
-    async steps({ page, navigate, capture, goOffline }) {
+    async steps({ page, navigate, capture, goOffline, scaleText }) {
       await navigate('ComplexDetail', { complexId: 'arena', distanceKm: 0.8 });
       await waitForSlots(page);
       await capture();
@@ -86,6 +86,8 @@ export default [
       await capture('scrolled');
       await goOffline();
       await capture('offline');
+      await scaleText(2);
+      await capture('large-text');
     },
   },
   {

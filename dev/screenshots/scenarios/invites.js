@@ -72,4 +72,9 @@ export default [
       await helpers.capture('large-text');
     },
   },
+  {
+    name: 'error',
+    setUp: ({ failCallable }) => failCallable('getAppInvite'),
+    steps: ({ navigate }) => navigate('InviteCode', { code: 'K7RM4TQX' }),
+  },
 ];

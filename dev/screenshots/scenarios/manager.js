@@ -248,7 +248,7 @@ export default [
   {
     name: 'complex',
     account: 'manager',
-    async steps({ page, navigate, capture }) {
+    async steps({ page, navigate, capture, goOffline }) {
       await navigate('ManagerConsole');
       await tap(page, 'Complex', 'tab');
       await capture();
@@ -257,6 +257,23 @@ export default [
       await page.getByLabel('Points per match').fill('20');
       await page.getByText(/^A full match earns/).scrollIntoViewIfNeeded();
       await capture('loyalty');
+      await goOffline();
+      await capture('offline');
+    },
+  },
+  {
+    name: 'console-loading',
+    account: 'manager',
+    setUp: ({ holdReads }) => holdReads('complexes'),
+    steps: ({ navigate }) => navigate('ManagerConsole'),
+  },
+  {
+    name: 'console-error',
+    account: 'manager',
+    setUp: ({ failReads }) => failReads('complexes'),
+    async steps({ page, navigate }) {
+      await navigate('ManagerConsole');
+      await waitForText(page, 'Retry');
     },
   },
 ];

@@ -34,7 +34,7 @@ export default [
   },
   {
     name: 'report',
-    async steps({ page, navigate, capture }) {
+    async steps({ page, navigate, capture, goOffline }) {
       const message = { matchId: 'next', messageId: 'advert', body: 'Cheap boots! Message me.' };
       await navigate('Report', { userId: 'noah', message });
       await pressButton(page, 'Send report');
@@ -42,6 +42,8 @@ export default [
       await capture('invalid');
       await page.getByRole('radio', { name: 'Spam or a scam' }).click();
       await capture();
+      await goOffline();
+      await capture('offline');
     },
   },
   {
@@ -89,6 +91,14 @@ export default [
     async steps(helpers) {
       await openDeletionDialog(helpers);
       await helpers.page.getByText(/\d+ upcoming match/).waitFor();
+    },
+  },
+  {
+    name: 'blocked-players-error',
+    setUp: ({ failReads }) => failReads('blocks'),
+    async steps({ page, navigate }) {
+      await navigate('BlockedPlayers');
+      await page.getByRole('button', { name: 'Retry' }).last().waitFor();
     },
   },
 ];

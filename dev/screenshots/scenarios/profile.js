@@ -15,10 +15,17 @@ export default [
   },
   {
     name: 'edit',
-    async steps({ page, navigate, capture }) {
+    async steps({ page, navigate, capture, goOffline, goOnline }) {
       await navigate('EditProfile');
+      await page.getByLabel('Your name').fill('S');
+      await page.getByRole('button', { name: /^Save/ }).click();
+      await page.getByText('Enter a name of at least').waitFor();
+      await capture('invalid');
       await page.getByLabel('Your name').fill('Samuel Okafor');
       await capture();
+      await goOffline();
+      await capture('offline');
+      await goOnline();
       await page.getByRole('button', { name: 'Back' }).click();
       await page.getByText('Discard your changes?').waitFor();
       await capture('discard');
