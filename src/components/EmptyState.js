@@ -14,7 +14,7 @@ export function EmptyState({ icon, tone, artwork, title, message, children }) {
       <Text role="heading" variant={artwork ? 'title' : 'subtitle'} align="center">
         {title}
       </Text>
-      <Text variant="bodyLarge" color="textMuted" align="center">
+      <Text variant="bodyLarge" color="textMuted" align="center" style={styles.message}>
         {message}
       </Text>
       {children ? (
@@ -35,5 +35,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xxl,
   },
   artwork: { alignItems: 'center', marginBottom: SPACING.sm },
+  message: { alignSelf: 'center', maxWidth: 290 },
   actions: { marginTop: SPACING.lg },
 });

@@ -9,7 +9,7 @@ export function OfflineBanner() {
   return useIsOffline() ? (
     <Row gap="sm" aria-live="polite" style={styles.banner}>
       <Icon name="cloud-off-outline" size={16} color="warning" />
-      <Text variant="label" color="warning">
+      <Text variant="label" color="warning" maxFontSizeMultiplier={1.4}>
         Offline
       </Text>
     </Row>

@@ -9,5 +9,9 @@ export const LIGHT_THEME = {
   },
 };
 
-// A shadow is invisible on black; borders separate surfaces there.
-export const DARK_THEME = { isDark: true, colors: DARK_COLORS, shadows: {} };
+// On black, borders separate surfaces. The one shadow dims the cards that scroll under a bar.
+export const DARK_THEME = {
+  isDark: true,
+  colors: DARK_COLORS,
+  shadows: { floating: '0 0 16px 4px rgba(0, 0, 0, 0.8)' },
+};
