@@ -127,7 +127,7 @@ describe('Booking confirm', () => {
 
   async function confirmBooking() {
     await app.press('Confirm');
-    await waitFor(() => expect(app.queryByText('Confirm booking')).toBeNull());
+    await waitFor(() => expect(app.queryByText('Confirm booking')).not.toBeOnTheScreen());
     return readMatches();
   }
 

@@ -14,7 +14,7 @@ export async function openSlotGrid(app, { complex, slot }) {
   const dateLabel = formatCalendarDate(slot.businessDate, 'dddd D MMMM');
   await app.findByLabelText(dateLabel);
   // The emulator can corrupt its gRPC stream when a listener is replaced before its first result.
-  await waitFor(() => expect(app.queryByLabelText('Loading')).toBeNull());
+  await waitFor(() => expect(app.queryByLabelText('Loading')).not.toBeOnTheScreen());
   await app.press(dateLabel);
 }
 
