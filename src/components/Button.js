@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     minHeight: SIZES.control,
     justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.xs,
+    paddingVertical: 6,
     borderRadius: RADII.control,
     borderWidth: 1,
   },

@@ -1,15 +1,19 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../theme';
 import { IconTile } from './IconTile';
 import { Column } from './layout';
 import { Text } from './Text';
 
+// In a shorter window, the full-size icon would push the buttons out of view.
+const MIN_REGULAR_HEIGHT = 640;
+
 /** `artwork` replaces the icon; `children` are the buttons. */
 export function EmptyState({ icon, tone, artwork, title, message, children }) {
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCompact && styles.compact]}>
       <View style={styles.artwork}>
-        {artwork ?? <IconTile icon={icon} tone={tone} size={72} />}
+        {artwork ?? <IconTile icon={icon} tone={tone} size={isCompact ? 48 : 72} />}
       </View>
       <Text role="heading" variant={artwork ? 'title' : 'subtitle'} align="center">
         {title}
@@ -34,6 +38,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xxl,
   },
+  compact: { gap: SPACING.xs, paddingVertical: SPACING.sm },
   artwork: { alignItems: 'center', marginBottom: SPACING.sm },
   message: { alignSelf: 'center', maxWidth: 290 },
   actions: { marginTop: SPACING.lg },

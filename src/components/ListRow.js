@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../theme';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
@@ -6,9 +6,12 @@ import { Column, Row } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const MAX_FONT_SCALE_FOR_INLINE_ACTION = 1.4;
+
 /**
  * A title and subtitle after `icon` or `leading`. `trailing` is decoration inside the pressable
- * area; `action` is a separate control beside it. Other props go to the `Touchable`.
+ * area; `action` is a separate control beside it, or under it with large text. Other props go to
+ * the `Touchable`.
  */
 export function ListRow({
   title,
@@ -24,6 +27,9 @@ export function ListRow({
   style,
   ...touchableProps
 }) {
+  const { fontScale } = useWindowDimensions();
+  const isStacked = Boolean(action) && fontScale > MAX_FONT_SCALE_FOR_INLINE_ACTION;
+  const contentStyle = [styles.content, isStacked && styles.fullWidth];
   const content = (
     <>
       {leading}
@@ -42,19 +48,19 @@ export function ListRow({
     </>
   );
   return (
-    <Row gap="sm" style={style}>
+    <Row gap="sm" canWrap={isStacked} style={[isStacked && styles.stacked, style]}>
       {onPress ? (
         <Touchable
           label={title}
           accessibilityHint={subtitle || undefined}
           onPress={() => onPress()}
-          style={styles.content}
+          style={contentStyle}
           {...touchableProps}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {action}
     </Row>
@@ -69,4 +75,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: 6,
   },
+  fullWidth: { minWidth: '100%' },
+  stacked: { justifyContent: 'flex-end', paddingBottom: SPACING.sm },
 });

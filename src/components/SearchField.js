@@ -14,6 +14,7 @@ export function SearchField({ label, value, onChangeText, ...inputProps }) {
       onChangeText={onChangeText}
       autoCapitalize="none"
       autoCorrect={false}
+      maxFontSizeMultiplier={1.4}
       enterKeyHint="search"
       leading={<Icon name="magnify" size={22} color="textMuted" />}
       trailing={

@@ -1,6 +1,11 @@
 import { Text as NativeText } from 'react-native';
 import { TEXT_VARIANTS, useTheme } from '../theme';
 
+/** Headings grow less than body text, as the systems' own do, so none outgrows a larger heading. */
+function getMaxFontScale(fontSize) {
+  return Math.min(2, Math.max(1.4, 33 / fontSize));
+}
+
 /** `variant` is a key of `TEXT_VARIANTS`; `color` is a theme colour's name. */
 export function Text({
   variant = 'body',
@@ -14,8 +19,7 @@ export function Text({
   const variantStyle = TEXT_VARIANTS[variant];
   return (
     <NativeText
-      // Headings start large, so they grow less than body text, as the systems' own do.
-      maxFontSizeMultiplier={variantStyle.fontSize >= 24 ? 1.4 : 2}
+      maxFontSizeMultiplier={getMaxFontScale(variantStyle.fontSize)}
       // The native Text, unlike View, ignores `aria-live`.
       accessibilityLiveRegion={liveRegion}
       style={[variantStyle, { color: colors[color], textAlign: align }, style]}

@@ -58,9 +58,12 @@ export default [
       await page.getByText('Not sent', { exact: true }).waitFor();
       await page.getByText("A chat message couldn't be sent.").waitFor({ state: 'hidden' });
       await capture('not-sent');
-      await page.getByText('In the tunnel, there in ten').click();
+      await page.getByText('In the tunnel, there in ten').last().click();
       await page.getByRole('button', { name: 'Delete' }).waitFor();
       await capture('not-sent-actions');
+      await page.getByRole('button', { name: 'Close' }).click();
+      await page.getByRole('button', { name: 'Back' }).click();
+      await capture('not-sent-home');
     },
   },
   {

@@ -34,7 +34,7 @@ export default [
     async steps(helpers) {
       const { page, capture } = helpers;
       await openFriends(helpers, 'Your friends');
-      await page.getByRole('textbox', { name: 'Search by name' }).fill('m');
+      await page.getByRole('textbox', { name: 'Search by name' }).fill('n');
       await page.getByText('Other players').waitFor();
       await capture();
       await page.getByRole('textbox', { name: 'Search by name' }).fill('zzz');

@@ -18,7 +18,8 @@ import { useCommunityLinks } from '../hooks/useCommunityLinks';
 import { useFriendships } from '../hooks/useFriendships';
 
 function getSubtitle(friendships, community) {
-  return friendships.data && community.data
+  const isLoaded = friendships.data && community.data;
+  return isLoaded && friendships.friendIds.length + community.data.length > 0
     ? `${formatCount(friendships.friendIds.length, 'friend')} · ${formatCount(community.data.length, 'player')} met`
     : 'The people you play with';
 }

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Column } from '../../../components';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useNow } from '../../../hooks/useNow';
 import { SPACING } from '../../../theme';
 import { CapacityBar } from '../../matches/components/CapacityBar';
@@ -11,6 +12,7 @@ import { JoinedSummary } from './JoinedSummary';
 
 export function NextMatchCard({ match }) {
   const now = useNow();
+  const isNarrow = useIsNarrow();
   return (
     <HomeMatchCard isFlush match={match}>
       <KickOffBanner
@@ -20,7 +22,10 @@ export function NextMatchCard({ match }) {
         badgeText={getProgressText(match, now)}
       />
       <Column gap="md" style={styles.roster}>
-        <JoinedSummary match={match} leading={<AvatarStack userIds={match.joinedIds} />} />
+        <JoinedSummary
+          match={match}
+          leading={isNarrow ? null : <AvatarStack userIds={match.joinedIds} />}
+        />
         <CapacityBar joinedCount={match.joinedIds.length} maxPlayers={match.maxPlayers} />
       </Column>
     </HomeMatchCard>

@@ -1,6 +1,7 @@
 import { findUsableAppInvite, formatInviteCode } from '@five-side/functions/domain';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card, IconButton, IconTile, ListRow, Logo } from '../../../components';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useNow } from '../../../hooks/useNow';
 import { useIsOffline } from '../../../store/connectivitySlice';
 import { useLiveQuery } from '../../../store/useLiveQuery';
@@ -9,9 +10,6 @@ import { useUserId } from '../../auth/hooks/useUserId';
 import { useInviteLink } from '../hooks/useInviteLink';
 import { getAppInvitesQuery } from '../invitesApi';
 
-// Below this width, at the default text size, the title needs the icon's space.
-const MIN_WIDTH_FOR_ICON = 360;
-
 /** Invites to `matchId`, or to the app when there is none. */
 export function InviteLinkCard({ matchId }) {
   const { shareLink, copyLink, isSharing, isCopying } = useInviteLink(matchId);
@@ -19,7 +17,7 @@ export function InviteLinkCard({ matchId }) {
   const isOffline = useIsOffline();
   const { data: appInvites = [] } = useLiveQuery(matchId ? null : getAppInvitesQuery(userId));
   const appInvite = findUsableAppInvite(appInvites, useNow());
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
 
   const icon = matchId ? <IconTile icon="link-variant" /> : <Logo size={SIZES.avatar} />;
   const buttons = (
@@ -43,7 +41,7 @@ export function InviteLinkCard({ matchId }) {
   return (
     <Card isHighlighted={!matchId} style={styles.card}>
       <ListRow
-        leading={width / fontScale >= MIN_WIDTH_FOR_ICON ? icon : null}
+        leading={isNarrow ? null : icon}
         title={matchId ? 'Share invite link' : 'Invite to Five Side'}
         subtitle={
           appInvite ? `Code ${formatInviteCode(appInvite.id)}` : 'For friends without the app'
