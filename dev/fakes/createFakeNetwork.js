@@ -7,6 +7,7 @@ export function createFakeNetwork({ isConnected = true } = {}) {
       listener(isConnected);
       return changes.subscribe(listener);
     },
+    isConnected: () => isConnected,
     setConnected(value) {
       isConnected = value;
       changes.emit(value);

@@ -8,6 +8,7 @@ import { createFakeServices } from '../../dev/fakes/createFakeServices.js';
 import App from '../../src/App';
 import { createPushGateway } from '../../src/services/createPushGateway';
 import { closeTestClient, createTestClient } from './createTestClient.js';
+import { recoverCorruptStreams } from './recoverCorruptStreams.js';
 import { setUpAdminApp } from './setUpAdminApp.js';
 
 const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
@@ -18,6 +19,12 @@ setUpAdminApp(PROJECT_ID);
 // All apps of a test share one tree, because `fireEvent` ignores every tree but the latest.
 let instances = [];
 let tree = null;
+
+recoverCorruptStreams(() =>
+  instances
+    .filter(({ services }) => services.network.isConnected())
+    .map(({ services }) => services.firebase),
+);
 
 function renderInstances() {
   const element = (
