@@ -1,12 +1,11 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { SPACING } from '../theme';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-const MAX_FONT_SCALE_FOR_INLINE_ACTION = 1.4;
 
 /**
  * A title and subtitle after `icon` or `leading`. `trailing` is decoration inside the pressable
@@ -27,8 +26,7 @@ export function ListRow({
   style,
   ...touchableProps
 }) {
-  const { fontScale } = useWindowDimensions();
-  const isStacked = Boolean(action) && fontScale > MAX_FONT_SCALE_FOR_INLINE_ACTION;
+  const isStacked = useHasLargeText() && Boolean(action);
   const contentStyle = [styles.content, isStacked && styles.fullWidth];
   const content = (
     <>

@@ -4,9 +4,11 @@ import { Badge } from './Badge';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** `segments` is a list of `{ value, title, badgeText? }`. */
-export function SegmentedControl({ segments, value, onChange, style }) {
+/** `segments` is a list of `{ value, title, badgeText? }`. `isSubtle` drops the accent colour. */
+export function SegmentedControl({ segments, value, onChange, isSubtle = false, style }) {
   const styles = useStyles();
+  const selectedStyle = isSubtle ? styles.subtleSelected : styles.selected;
+  const selectedColor = isSubtle ? 'text' : 'onAccent';
   return (
     <View role="tablist" style={[styles.track, style]}>
       {segments.map(segment => {
@@ -19,11 +21,11 @@ export function SegmentedControl({ segments, value, onChange, style }) {
             accessibilityHint={segment.badgeText || undefined}
             aria-selected={isSelected}
             onPress={() => onChange(segment.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, isSelected && selectedStyle]}
           >
             <Text
               variant="label"
-              color={isSelected ? 'onAccent' : 'textMuted'}
+              color={isSelected ? selectedColor : 'textMuted'}
               maxFontSizeMultiplier={1.4}
             >
               {segment.title}
@@ -52,4 +54,9 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADII.slot,
   },
   selected: { backgroundColor: colors.accent },
+  subtleSelected: {
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.surface,
+  },
 }));

@@ -132,7 +132,8 @@ describe('cancellation cutoff', () => {
   it('check 11: cancelling 30 hours before the start frees the slot', async () => {
     const { app, match } = await openMatchOptions(30);
     await app.press('Cancel match');
-    await app.press('Yes, cancel it');
+    await app.findByText('Cancel this match?');
+    await app.press('Cancel match');
     await app.findByText('Match cancelled');
     expect((await readDocument(`slots/${match.slotId}`)).status).toBe('free');
   });

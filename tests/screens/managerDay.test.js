@@ -54,7 +54,7 @@ it('opens on the bookings, without the free slots', async () => {
   const app = await openDay(3);
   await app.findByLabelText(/^19:00, Theo Grant/);
 
-  expect(app.queryByLabelText(/^18:00, Free/)).not.toBeOnTheScreen();
+  expect(app.queryByLabelText(/^18:00, Pitch 1, Free/)).not.toBeOnTheScreen();
 });
 
 it('limits the list and the figures to the filtered pitch', async () => {
@@ -126,7 +126,7 @@ it('blocks several selected slots at once', async () => {
   await app.press('Block a slot');
   await app.press('Select slots');
   await app.press('Select all');
-  await app.press(/^19:00, Free/);
+  await app.press(/^19:00, Pitch 1, Free/);
   await app.press('Block 2 slots');
   await app.press('Block');
   await app.findByText('2 slots blocked');

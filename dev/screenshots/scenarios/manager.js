@@ -50,14 +50,19 @@ async function seedPhoneBooking(fields, note) {
 }
 
 /** Yesterday and tomorrow together hold each kind of day entry. */
-async function seedConsole({ name = 'Canalside Arena', organiserName = 'Theo Grant', price = 70 }) {
+async function seedConsole({
+  name = 'Canalside Arena',
+  pitchName = 'Rooftop',
+  organiserName = 'Theo Grant',
+  price = 70,
+}) {
   const account = await createTestUser({ role: 'manager' });
   const organiser = await createTestUser({ displayName: organiserName });
   const complex = await seedComplex({ managerId: account.id, name, isListed: false });
   const pitch = await seedPitch({ complex, pricePerSlot: price });
   const at = (dayOffset, hour) => ({ complex, pitch, startsAt: getLocalTime(dayOffset, hour) });
   await Promise.all([
-    seedPitch({ complex, name: `${name} rooftop`, active: false }),
+    seedPitch({ complex, name: pitchName, active: false }),
     seedMatch({ organiser, ...at(-1, 17), state: 'played', title: 'Work Derby' }),
     seedMatch({ organiser, ...at(-1, 18), usedFreeGame: true }),
     seedMatch({ organiser, ...at(-1, 19), state: 'cancelled', isNoShow: true }),
@@ -144,6 +149,7 @@ export default [
     setUp: () =>
       seedConsole({
         name: 'Complexe Sportif Intercommunal Jean-Baptiste Poquelin',
+        pitchName: 'Covered pitch by the changing rooms',
         organiserName: 'Maximiliana Featherstonehaughs',
         price: 1_250_000.5,
       }),

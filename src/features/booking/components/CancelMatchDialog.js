@@ -33,8 +33,8 @@ export function CancelMatchDialog({ match, isVisible, onClose }) {
     <ConfirmDialog
       title="Cancel this match?"
       message={getConsequences(match)}
-      confirmTitle="Yes, cancel it"
-      cancelTitle="Keep the match"
+      confirmTitle="Cancel match"
+      cancelTitle="Keep match"
       isPending={isPending}
       requiresConnection
       onConfirm={() => mutate({ matchId: match.id })}

@@ -2,11 +2,13 @@ import { formatPrice } from '@five-side/functions/domain';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge, Card, Column, PitchArtwork, Row, Text } from '../../../components';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { RADII, SPACING } from '../../../theme';
 import { appendDistance } from '../distance';
 
 export const ComplexCard = memo(function ComplexCard({ complex, distanceKm, onPress }) {
   const { id, name, city, minPrice, currency, isPartner } = complex;
+  const hasLargeText = useHasLargeText();
   const location = appendDistance(city, distanceKm);
   const price = Number.isFinite(minPrice) && formatPrice(minPrice, currency);
   const label = [name, location, price && `from ${price}`, isPartner && 'earns loyalty points']
@@ -15,7 +17,7 @@ export const ComplexCard = memo(function ComplexCard({ complex, distanceKm, onPr
 
   return (
     <Card label={label} onPress={() => onPress({ complexId: id, distanceKm })} style={styles.card}>
-      <PitchArtwork complexId={id} style={styles.artwork} />
+      {hasLargeText ? null : <PitchArtwork complexId={id} style={styles.artwork} />}
       <Column gap="xs" isFlexible>
         <Text variant="rowTitle">{name}</Text>
         <Text variant="caption" color="textMuted">

@@ -34,7 +34,7 @@ function ComplexListFallback({ query, onClearSearch }) {
     );
   }
   return (
-    <EmptyState icon="magnify" title="No complex found" message="Try another name or city.">
+    <EmptyState icon="magnify" title="No complexes found" message="Try another name or city.">
       <Button title="Show all complexes" variant="secondary" onPress={onClearSearch} />
     </EmptyState>
   );

@@ -1,8 +1,9 @@
 import { formatPrice } from '@five-side/functions/domain';
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { Column, Row, Text } from '../../../components';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { SPACING } from '../../../theme';
 import { getDurationMinutes } from '../getDurationMinutes';
 import { SlotTile } from './SlotTile';
@@ -19,7 +20,7 @@ function arePropsEqual({ slots: previousSlots, ...previousProps }, { slots, ...p
 }
 
 export const PitchSlots = memo(function PitchSlots({ complex, pitch, slots, onSelect }) {
-  const columnCount = useWindowDimensions().fontScale > 1.3 ? 3 : 4;
+  const columnCount = useHasLargeText() ? 3 : 4;
   return (
     <Column gap="sm" style={styles.pitch}>
       <Row>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionSheet, CheckMark, Icon, Row, Text, Touchable } from '../../../components';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { SPACING } from '../../../theme';
 import { useManagedComplexes } from '../hooks/useManagedComplexes';
 import { CloseConsoleButton } from './CloseConsoleButton';
@@ -40,6 +41,7 @@ function ComplexSwitcher({ currentId, onClose }) {
 /** The header of each console tab. `action` is an optional `IconButton`. */
 export function ConsoleHeader({ complex, action }) {
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
+  const isNarrow = useIsNarrow();
   return (
     <Row gap="sm" style={styles.header}>
       <Touchable
@@ -48,7 +50,12 @@ export function ConsoleHeader({ complex, action }) {
         style={styles.switcher}
       >
         <Row gap="xs">
-          <Text variant="title" numberOfLines={1} style={styles.name}>
+          <Text
+            variant={isNarrow ? 'heading' : 'title'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            style={styles.name}
+          >
             {complex.name}
           </Text>
           <Icon name="chevron-down" size={24} />

@@ -1,6 +1,7 @@
 import { formatPrice, formatWeekday } from '@five-side/functions/domain';
 import { StyleSheet } from 'react-native';
 import { Badge, Card, Column, Icon, PitchArtwork, Row, Text } from '../../../components';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { RADII, SPACING } from '../../../theme';
 
 function formatWeekdays(weekdays) {
@@ -15,6 +16,7 @@ function formatPeakPriceRule({ price, weekdays, startsAt, endsAt }, currency) {
 }
 
 export function PitchCard({ pitch, currency, onPress }) {
+  const hasLargeText = useHasLargeText();
   const priceText = `${formatPrice(pitch.pricePerSlot, currency)} per slot`;
   return (
     <Card
@@ -23,10 +25,12 @@ export function PitchCard({ pitch, currency, onPress }) {
       style={styles.card}
     >
       <Row>
-        <PitchArtwork
-          complexId={pitch.complexId}
-          style={[styles.artwork, !pitch.active && styles.inactive]}
-        />
+        {hasLargeText ? null : (
+          <PitchArtwork
+            complexId={pitch.complexId}
+            style={[styles.artwork, !pitch.active && styles.inactive]}
+          />
+        )}
         <Column isFlexible>
           <Text variant="rowTitle">{pitch.name}</Text>
           <Row gap="sm" canWrap>

@@ -54,7 +54,7 @@ export function BlockSlotsSheet({ entries, complex, pitches, onBlocked, onClose 
           control={control}
           name="note"
           label="Private note"
-          placeholder="Name and number, or why it's blocked"
+          placeholder="Name and number, or a reason"
           hint="Only you can see this. Players see the slot as taken."
           onSubmitEditing={submit}
         />

@@ -3,6 +3,7 @@ import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, CheckMark, Column, Row, Text, Touchable } from '../../../../components';
+import { useHasLargeText } from '../../../../hooks/useHasLargeText';
 import { SPACING, useTheme } from '../../../../theme';
 import { useProfile } from '../../../profile/hooks/useProfiles';
 import { formatMatchDetails } from '../../formatMatchDetails';
@@ -11,7 +12,10 @@ import { ENTRY_STATUSES } from './entryStatuses';
 
 function describeSlot({ status, note, price }, { pitchName, currency }) {
   const statusText = ENTRY_STATUSES[status].text;
-  const hasPrice = status === 'free' || status === 'phoneBooking';
+  if (status === 'free') {
+    return { title: pitchName, subtitle: `${statusText} · ${formatPrice(price, currency)}` };
+  }
+  const hasPrice = status === 'phoneBooking';
   const details = [pitchName, note && statusText, hasPrice && formatPrice(price, currency)];
   return { title: note || statusText, subtitle: details.filter(Boolean).join(' · ') };
 }
@@ -29,6 +33,7 @@ export const DayEntryRow = memo(function DayEntryRow({
   onBlock,
 }) {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const organiser = useProfile(entry.match?.organiserId);
   const { title, subtitle } = entry.match
     ? { title: organiser.displayName, subtitle: formatMatchDetails(entry.match) }
@@ -51,7 +56,7 @@ export const DayEntryRow = memo(function DayEntryRow({
           isDisabled={entry.status === 'closed'}
           onPress={() => (entry.match ? onOpenMatch(entry.id) : onBlock([entry]))}
           {...(isCheckbox && checkboxProps)}
-          style={styles.summary}
+          style={[styles.summary, hasLargeText && styles.fullWidth]}
         >
           <Text variant="button" maxFontSizeMultiplier={1.4} style={styles.time}>
             {time}
@@ -82,7 +87,6 @@ export const DayEntryRow = memo(function DayEntryRow({
 const styles = StyleSheet.create({
   stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4 },
   row: { justifyContent: 'flex-end', padding: 10, paddingLeft: SPACING.lg },
-  // Large text widens the control beyond what this basis leaves, which wraps it to its own line.
   summary: {
     flexGrow: 1,
     flexBasis: 136,
@@ -90,5 +94,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
   },
+  fullWidth: { flexBasis: '100%' },
   time: { minWidth: 46 },
 });

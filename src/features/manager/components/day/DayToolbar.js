@@ -23,6 +23,7 @@ export function DayToolbar({ segment, onSegmentChange, selectableIds, selectedId
   return (
     <Row canWrap>
       <SegmentedControl
+        isSubtle
         segments={SEGMENTS}
         value={segment}
         onChange={onSegmentChange}
