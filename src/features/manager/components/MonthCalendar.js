@@ -66,16 +66,21 @@ export function MonthCalendar({ today, range, minDate = '', onSelect }) {
 
   return (
     <Column gap="xs">
-      <Row isSpread>
+      <Row gap="sm">
+        <Text
+          variant="heading"
+          aria-live="polite"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.month}
+        >
+          {formatCalendarDate(monthStart, 'MMMM YYYY')}
+        </Text>
         <IconButton
           icon="chevron-left"
           label="Previous month"
           isDisabled={monthStart <= minDate}
           onPress={() => shiftMonth(-1)}
         />
-        <Text variant="heading" aria-live="polite" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {formatCalendarDate(monthStart, 'MMMM YYYY')}
-        </Text>
         <IconButton
           icon="chevron-right"
           label="Next month"
@@ -114,6 +119,7 @@ export function MonthCalendar({ today, range, minDate = '', onSelect }) {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
+  month: { flex: 1 },
   // Seven touch targets of 44 need more than a width of 320 leaves between the gutters.
   week: { flexDirection: 'row', marginHorizontal: -10 },
   cell: {
@@ -125,6 +131,10 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.transparent,
   },
   today: { borderColor: colors.controlBorder },
-  inRange: { backgroundColor: colors.accentTint },
-  endpoint: { backgroundColor: colors.accent, borderColor: colors.accent },
+  inRange: { borderRadius: 0, backgroundColor: colors.accentTint },
+  endpoint: {
+    borderRadius: RADII.slot,
+    backgroundColor: colors.accent,
+    borderColor: colors.accent,
+  },
 }));

@@ -15,7 +15,9 @@ export function CostShare({ match }) {
       <Text variant="label">
         {showsOwnShare ? `Your share ${formatPrice(ownShare, currency)}` : 'Cost per player'}
       </Text>
-      <Text color="textMuted">{formatCostShares(match)}</Text>
+      <Text variant={showsOwnShare ? 'caption' : 'body'} color="textMuted">
+        {formatCostShares(match)}
+      </Text>
     </Row>
   );
 }
