@@ -17,6 +17,8 @@ export function signOutOfFirebase({ auth }) {
   return signOut(auth);
 }
 
-export function getGoogleDisplayName({ auth }) {
+/** After a restart, `currentUser` is null until Auth has restored the session. */
+export async function getGoogleDisplayName({ auth }) {
+  await auth.authStateReady();
   return auth.currentUser?.displayName ?? '';
 }

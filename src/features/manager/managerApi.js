@@ -2,7 +2,7 @@ import { collection, query, where } from 'firebase/firestore';
 import { defineCallable } from '../../services/defineCallable';
 
 // These callables return only after up to 16 dates of slots have been rewritten.
-const REGENERATION_OPTIONS = { timeoutMs: 60_000 };
+const REGENERATION_OPTIONS = { timeoutMs: 120_000 };
 
 export const saveComplex = defineCallable('saveComplex', REGENERATION_OPTIONS);
 export const savePitch = defineCallable('savePitch', REGENERATION_OPTIONS);

@@ -1,7 +1,7 @@
 import {
   formatDateTime,
-  formatPlacesLeft,
   formatPrice,
+  formatRemainingCapacity,
   formatTime,
   getCostShares,
   getRemainingCapacity,
@@ -61,7 +61,7 @@ export function formatRoster(match, profiles, now) {
     `${getMatchTitle(match)}\n${formatMatchTimes(match)}\n${match.complexName} · ${match.pitchName}`,
     ...playerLists,
     formatList('Waiting list', match.waitlistIds),
-    isRosterOpen(match, now) && formatPlacesLeft(getRemainingCapacity(match)),
+    isRosterOpen(match, now) && formatRemainingCapacity(getRemainingCapacity(match)),
     match.usedFreeGame ? 'Free game' : formatCostShares(match),
   ]
     .filter(Boolean)

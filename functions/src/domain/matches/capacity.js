@@ -18,6 +18,6 @@ export function getRemainingInvitationCount({ invitedIds }) {
 }
 
 /** Returns "3 places left", "1 place left" or "Match full". */
-export function formatPlacesLeft(remainingCapacity) {
+export function formatRemainingCapacity(remainingCapacity) {
   return remainingCapacity === 0 ? 'Match full' : `${formatCount(remainingCapacity, 'place')} left`;
 }

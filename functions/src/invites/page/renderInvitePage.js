@@ -2,7 +2,7 @@ import escapeHtml from 'escape-html';
 import {
   formatDateTime,
   formatInviteCode,
-  formatPlacesLeft,
+  formatRemainingCapacity,
   getInitials,
 } from '../../domain/index.js';
 import { renderPageLayout } from './renderPageLayout.js';
@@ -28,7 +28,7 @@ function renderMatch(match) {
       <p class="label">${escapeHtml(match.title ?? 'Five-a-side')}</p>
       <p class="time">${escapeHtml(formatDateTime(match.startsAt, match.timezone))}</p>
       <p>${escapeHtml(match.complexName)} · ${escapeHtml(match.pitchName)}</p>
-      <p class="capacity">${escapeHtml(formatPlacesLeft(match.remainingCapacity))}</p>
+      <p class="capacity">${escapeHtml(formatRemainingCapacity(match.remainingCapacity))}</p>
     </section>`;
 }
 

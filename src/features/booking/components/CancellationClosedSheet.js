@@ -1,21 +1,14 @@
 import { formatDateTime, getCancellationDeadline } from '@five-side/functions/domain';
-import { BottomSheet, Button, Column, Text, useSnackbar } from '../../../components';
-import { useServices } from '../../../services/ServicesContext';
+import { BottomSheet, Button, Column, Text } from '../../../components';
+import { useOpenLink } from '../../../hooks/useOpenLink';
 import { useComplex } from '../../complexes/hooks/useComplex';
 
 export function CancellationClosedSheet({ match, onClose }) {
-  const { links } = useServices();
-  const showSnackbar = useSnackbar();
+  const openLink = useOpenLink();
   const phoneNumber = useComplex(match.complexId).data?.phoneNumber;
   const deadline = formatDateTime(getCancellationDeadline(match), match.timezone);
 
-  async function callComplex() {
-    try {
-      await links.open(`tel:${phoneNumber.replace(/[^+\d]/g, '')}`);
-    } catch {
-      showSnackbar("Couldn't start the call on this device.");
-    }
-  }
+  const callComplex = () => openLink(`tel:${phoneNumber.replace(/[^+\d]/g, '')}`);
 
   return (
     <BottomSheet title="Too late to cancel here" onClose={onClose}>

@@ -1,9 +1,10 @@
 import { bookingFormSchema, LIMITS } from '@five-side/functions/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { getErrorReason } from '../../../errors/getErrorMessage';
+import { useLeaveAfterSave } from '../../../hooks/useLeaveAfterSave';
 import { useMutation } from '../../../hooks/useMutation';
 import { useNewDocumentId } from '../../../hooks/useNewDocumentId';
 import { useNotificationPrompt } from '../../notifications/hooks/useNotificationPrompt';
@@ -19,11 +20,22 @@ export function useBookingForm({ slot, replayOfMatchId, formValues }) {
   const matchId = useNewDocumentId('matches');
   const [isReplyLost, setIsReplyLost] = useState(false);
   const [price, setPrice] = useState(slot.price);
-  const [nextScreen, setNextScreen] = useState(null);
+  const { isLeaving, leaveWith } = useLeaveAfterSave();
   const { control, handleSubmit, getValues, setValue, formState } = useForm({
     resolver: yupResolver(bookingFormSchema),
     defaultValues: { title: '', maxPlayers: LIMITS.defaultPlayers, ...formValues },
   });
+
+  function changeSlot() {
+    const { complexId, businessDate } = slot;
+    const params = { complexId, businessDate, replayOfMatchId, formValues: getValues() };
+    leaveWith(() => navigation.popTo('ComplexDetail', params, { merge: true }));
+  }
+
+  function openInvitePicker() {
+    navigation.popTo('Tabs', { screen: 'Home' });
+    navigation.navigate('InvitePicker', { matchId, isNewBooking: true });
+  }
 
   function handleError(error) {
     const reason = getErrorReason(error);
@@ -33,40 +45,28 @@ export function useBookingForm({ slot, replayOfMatchId, formValues }) {
     } else if (reason === 'insufficient-points') {
       setValue('useFreeGame', false);
     } else if (SLOT_ERROR_REASONS.includes(reason)) {
-      setNextScreen('ComplexDetail');
+      changeSlot();
     }
   }
 
   const { mutate, isPending } = useMutation(bookSlot, {
     onSuccess: () => {
-      setNextScreen('InvitePicker');
+      leaveWith(openInvitePicker);
       promptForNotifications();
     },
     onError: handleError,
   });
-
-  // Leaves after the render in which `hasChanges` turns false, so that the guard does not ask.
-  useEffect(() => {
-    if (nextScreen === 'InvitePicker') {
-      navigation.popTo('Tabs', { screen: 'Home' });
-      navigation.navigate('InvitePicker', { matchId, isNewBooking: true });
-    } else if (nextScreen === 'ComplexDetail') {
-      const { complexId, businessDate } = slot;
-      const params = { complexId, businessDate, replayOfMatchId, formValues: getValues() };
-      navigation.popTo('ComplexDetail', params, { merge: true });
-    }
-  }, [nextScreen, navigation, matchId, slot, replayOfMatchId, getValues]);
 
   return {
     control,
     price,
     isPending,
     // The player's own booking may be what took the slot.
-    mayOwnSlot: isPending || isReplyLost || nextScreen !== null,
-    hasChanges: Boolean(formState.dirtyFields.title) && nextScreen === null,
+    mayOwnSlot: isPending || isReplyLost || isLeaving,
+    hasChanges: Boolean(formState.dirtyFields.title) && !isLeaving,
     submit: handleSubmit(values =>
       mutate({ ...values, matchId, slotId: slot.id, expectedPrice: price, replayOfMatchId }),
     ),
-    changeSlot: () => setNextScreen('ComplexDetail'),
+    changeSlot,
   };
 }

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlatList } from 'react-native';
-import { Button, EmptyState, QueryFallback } from '../../../components';
-import { GROUPED_LIST_PROPS } from '../../../components/GroupedRow';
+import { Button, EmptyState, GROUPED_LIST_PROPS, QueryFallback } from '../../../components';
 import { FriendRow } from './FriendRow';
 import { InviteListHeader } from './InviteListHeader';
 

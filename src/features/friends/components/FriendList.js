@@ -1,8 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
-import { Button, EmptyState, QueryFallback, SectionHeader } from '../../../components';
-import { GROUPED_LIST_PROPS } from '../../../components/GroupedRow';
+import {
+  Button,
+  EmptyState,
+  GROUPED_LIST_PROPS,
+  QueryFallback,
+  SectionHeader,
+} from '../../../components';
 import { SPACING } from '../../../theme';
 import { useFriendSections } from '../hooks/useFriendSections';
 import { FriendRow } from './FriendRow';

@@ -1,7 +1,6 @@
 import { formatCount } from '@five-side/functions/domain';
 import { memo } from 'react';
-import { Badge, Icon } from '../../../components';
-import { GroupedRow } from '../../../components/GroupedRow';
+import { Badge, GroupedRow, Icon } from '../../../components';
 import { PlayerRow } from '../../profile/components/PlayerRow';
 import { FriendshipButtons } from './FriendshipButtons';
 

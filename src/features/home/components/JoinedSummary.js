@@ -1,4 +1,4 @@
-import { formatPlacesLeft, getRemainingCapacity } from '@five-side/functions/domain';
+import { formatRemainingCapacity, getRemainingCapacity } from '@five-side/functions/domain';
 import { StyleSheet } from 'react-native';
 import { Badge, Row, Text } from '../../../components';
 import { useHasUnreadChat } from '../../chat/hooks/useHasUnreadChat';
@@ -11,7 +11,7 @@ export function JoinedSummary({ match, leading }) {
       {leading}
       <Text color="textMuted" style={styles.counts}>
         <Text variant="button">{match.joinedIds.length} joined</Text> ·{' '}
-        {formatPlacesLeft(getRemainingCapacity(match))}
+        {formatRemainingCapacity(getRemainingCapacity(match))}
       </Text>
       {hasUnreadChat ? <Badge icon="chat" text="New" /> : null}
     </Row>

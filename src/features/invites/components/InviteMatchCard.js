@@ -1,36 +1,23 @@
-import {
-  formatInTimezone,
-  formatPlacesLeft,
-  formatPrice,
-  formatRelativeDay,
-} from '@five-side/functions/domain';
+import { formatRemainingCapacity } from '@five-side/functions/domain';
 import { StyleSheet } from 'react-native';
 import { Card, Row, Text } from '../../../components';
 import { useNow } from '../../../hooks/useNow';
 import { SPACING } from '../../../theme';
-import { MatchBanner } from '../../matches/components/MatchBanner';
+import { KickOffBanner } from '../../matches/components/KickOffBanner';
+import { formatPaymentTerms } from '../../matches/matchText';
 
 /** `match` is the summary that `getAppInvite` returns. */
 export function InviteMatchCard({ match }) {
-  const { startsAt, timezone, maxPlayers, remainingCapacity } = match;
+  const { maxPlayers, remainingCapacity } = match;
   return (
     <Card isFlush>
-      <MatchBanner
-        overline={match.title || 'Five-a-side'}
-        badgeText={formatRelativeDay(startsAt, timezone, useNow(), 'D MMM')}
-        title={formatInTimezone(startsAt, timezone, 'ddd HH:mm')}
-        subtitle={`${match.complexName} · ${match.pitchName}`}
-      />
+      <KickOffBanner match={match} now={useNow()} overline={match.title || 'Five-a-side'} />
       <Row isSpread canWrap style={styles.details}>
         <Text variant="rowTitle">
           {maxPlayers - remainingCapacity} joined
-          <Text color="textMuted"> · {formatPlacesLeft(remainingCapacity)}</Text>
+          <Text color="textMuted"> · {formatRemainingCapacity(remainingCapacity)}</Text>
         </Text>
-        <Text color="textMuted">
-          {match.usedFreeGame
-            ? 'Free game'
-            : `${formatPrice(match.price, match.currency)} at the complex`}
-        </Text>
+        <Text color="textMuted">{formatPaymentTerms(match)}</Text>
       </Row>
     </Card>
   );

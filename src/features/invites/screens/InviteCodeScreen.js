@@ -1,13 +1,12 @@
 import { StyleSheet } from 'react-native';
 import {
-  ActionBar,
-  Button,
   Column,
   FormTextField,
   IconTile,
   Screen,
   Skeleton,
   StackHeader,
+  SubmitBar,
   Text,
 } from '../../../components';
 import { RADII, SPACING } from '../../../theme';
@@ -35,11 +34,12 @@ function InviteCodeFlow({ linkedCode }) {
     return <InviteSkeleton />;
   }
   const footer = (
-    <ActionBar offlineAction="open the invite">
-      <Column isFlexible>
-        <Button title="Continue" requiresConnection isLoading={isPending} onPress={submit} />
-      </Column>
-    </ActionBar>
+    <SubmitBar
+      offlineAction="open the invite"
+      title="Continue"
+      isLoading={isPending}
+      onPress={submit}
+    />
   );
   return (
     <Screen header={<StackHeader title="Enter an invite" />} footer={footer}>

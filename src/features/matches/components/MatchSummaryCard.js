@@ -1,5 +1,5 @@
 import {
-  formatPlacesLeft,
+  formatRemainingCapacity,
   getRemainingCapacity,
   isPlayedOrClosed,
   isRosterOpen,
@@ -34,7 +34,7 @@ export function MatchSummaryCard({ match, now }) {
             <Row gap="xs" canWrap style={styles.counts}>
               <Text variant="button">{`${joinedIds.length} ${isPlayed ? 'played' : 'joined'}`}</Text>
               {isRosterOpen(match, now) ? (
-                <Text color="textMuted">{`· ${formatPlacesLeft(getRemainingCapacity(match))}`}</Text>
+                <Text color="textMuted">{`· ${formatRemainingCapacity(getRemainingCapacity(match))}`}</Text>
               ) : null}
             </Row>
             <Text color="textMuted">{formatPaymentTerms(match)}</Text>

@@ -1,6 +1,6 @@
 import {
   formatDateTime,
-  formatPlacesLeft,
+  formatRemainingCapacity,
   getRemainingCapacity,
   isRosterOpen,
 } from '@five-side/functions/domain';
@@ -65,7 +65,10 @@ function InvitePicker({ match, isNewBooking }) {
       <Screen
         isScrollable={!candidates}
         header={
-          <StackHeader title={TITLE} subtitle={formatPlacesLeft(getRemainingCapacity(match))} />
+          <StackHeader
+            title={TITLE}
+            subtitle={formatRemainingCapacity(getRemainingCapacity(match))}
+          />
         }
         footer={
           <SendInvitationsBar

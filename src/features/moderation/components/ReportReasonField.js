@@ -1,8 +1,14 @@
 import { REPORT_REASONS } from '@five-side/functions/domain';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { CheckMark, Column, ListRow, SectionHeader, Text } from '../../../components';
-import { GroupedRow } from '../../../components/GroupedRow';
+import {
+  CheckMark,
+  Column,
+  FieldMessage,
+  GroupedRow,
+  ListRow,
+  SectionHeader,
+} from '../../../components';
 
 const TITLE_BY_REASON = {
   harassment: 'Harassment or threats',
@@ -17,11 +23,7 @@ export function ReportReasonField({ control }) {
   return (
     <Column gap="sm">
       <SectionHeader isMinor title="What's wrong?" />
-      {fieldState.error ? (
-        <Text variant="caption" color="danger" aria-live="polite">
-          {fieldState.error.message}
-        </Text>
-      ) : null}
+      <FieldMessage errorMessage={fieldState.error?.message} />
       <View role="radiogroup" aria-label="Reason">
         {REPORT_REASONS.map((reason, index) => (
           <GroupedRow

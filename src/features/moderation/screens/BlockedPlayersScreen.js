@@ -3,13 +3,14 @@ import {
   Button,
   Column,
   EmptyState,
+  GROUPED_LIST_PROPS,
+  GroupedRow,
   OfflineHint,
   QueryFallback,
   Screen,
   StackHeader,
   Text,
 } from '../../../components';
-import { GROUPED_LIST_PROPS, GroupedRow } from '../../../components/GroupedRow';
 import { useLiveQuery } from '../../../store/useLiveQuery';
 import { useUserId } from '../../auth/hooks/useUserId';
 import { PlayerRow } from '../../profile/components/PlayerRow';

@@ -1,18 +1,16 @@
 import { reportFormSchema } from '@five-side/functions/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import {
-  ActionBar,
-  Button,
   Card,
-  Column,
   DiscardChangesGuard,
   FormTextField,
   Screen,
   StackHeader,
+  SubmitBar,
   Text,
 } from '../../../components';
+import { useLeaveAfterSave } from '../../../hooks/useLeaveAfterSave';
 import { useMutation } from '../../../hooks/useMutation';
 import { PlayerRow } from '../../profile/components/PlayerRow';
 import { ReportReasonField } from '../components/ReportReasonField';
@@ -21,32 +19,26 @@ import { submitReport } from '../moderationApi';
 /** The route's params are `userId` and, for a message, `message: { matchId, messageId, body }`. */
 export function ReportScreen({ navigation, route }) {
   const { userId, message } = route.params;
-  const [isSent, setIsSent] = useState(false);
+  const { isLeaving, leaveWith } = useLeaveAfterSave();
   const { control, handleSubmit, formState } = useForm({
     resolver: yupResolver(reportFormSchema),
     defaultValues: { reason: '', note: '' },
   });
   const { mutate, isPending } = useMutation(submitReport, {
     successMessage: "Report sent. Thanks, we'll look into it.",
-    onSuccess: () => setIsSent(true),
+    onSuccess: () => leaveWith(navigation.goBack),
   });
   const submit = handleSubmit(fields =>
     mutate({ ...fields, userId, matchId: message?.matchId, messageId: message?.messageId }),
   );
 
-  // Leaves after the render in which the guard is disabled.
-  useEffect(() => {
-    if (isSent) {
-      navigation.goBack();
-    }
-  }, [isSent, navigation]);
-
   const footer = (
-    <ActionBar offlineAction="send your report">
-      <Column isFlexible>
-        <Button title="Send report" requiresConnection isLoading={isPending} onPress={submit} />
-      </Column>
-    </ActionBar>
+    <SubmitBar
+      offlineAction="send your report"
+      title="Send report"
+      isLoading={isPending}
+      onPress={submit}
+    />
   );
   return (
     <Screen
@@ -69,7 +61,7 @@ export function ReportScreen({ navigation, route }) {
         placeholder="Anything that helps us understand"
         multiline
       />
-      <DiscardChangesGuard hasChanges={Boolean(formState.dirtyFields.note) && !isSent} />
+      <DiscardChangesGuard hasChanges={Boolean(formState.dirtyFields.note) && !isLeaving} />
     </Screen>
   );
 }

@@ -1,21 +1,20 @@
 import { useState } from 'react';
 import { Button, Screen, SubmitBar, TabHeader } from '../../../components';
-import { useServices } from '../../../services/ServicesContext';
-import { getGoogleDisplayName } from '../../auth/authApi';
+import { useGoogleDisplayName } from '../../auth/hooks/useGoogleDisplayName';
 import { useSignOut } from '../../auth/hooks/useSignOut';
+import { LaunchScreen } from '../../auth/screens/LaunchScreen';
 import { DeleteAccountButton } from '../components/DeleteAccountButton';
 import { ProfileFields } from '../components/ProfileFields';
 import { useProfileForm } from '../hooks/useProfileForm';
 
-export function CreateProfileScreen() {
-  const { firebase } = useServices();
+function CreateProfileForm({ displayName }) {
   const signOut = useSignOut();
   // An interrupted deletion leaves a revoked account with no profile, and can be finished here.
   const [isRevoked, setIsRevoked] = useState(false);
   // The screen stays until the profile's listener receives it.
   const [isSaved, setIsSaved] = useState(false);
   const { control, submit, isPending } = useProfileForm({
-    displayName: getGoogleDisplayName(firebase),
+    displayName,
     onSuccess: () => setIsSaved(true),
     onError: error => setIsRevoked(error.details?.variant === 'account-revoked'),
   });
@@ -39,5 +38,14 @@ export function CreateProfileScreen() {
       <Button title="Use another account" variant="link" isCompact onPress={signOut} />
       {isRevoked ? <DeleteAccountButton /> : null}
     </Screen>
+  );
+}
+
+export function CreateProfileScreen() {
+  const displayName = useGoogleDisplayName();
+  return displayName === undefined ? (
+    <LaunchScreen />
+  ) : (
+    <CreateProfileForm displayName={displayName} />
   );
 }
