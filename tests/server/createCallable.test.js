@@ -19,6 +19,11 @@ it('passes the handler only the fields of the schema', async () => {
   expect(input).toEqual({ matchId: 'match1' });
 });
 
+it.each(['constructor', '__proto__'])('ignores an unknown field named %s', async name => {
+  const input = await callAs(await createTestUser(), { matchId: 'match1', [name]: 1 });
+  expect(input).toEqual({ matchId: 'match1' });
+});
+
 it('rejects a signed-out caller', async () => {
   await expect(callAs(null)).rejects.toMatchObject({ code: 'unauthenticated' });
 });

@@ -5,9 +5,21 @@ import { getActiveProfile } from './activeProfile.js';
 import { createContext } from './createContext.js';
 import { toHttpsError } from './toHttpsError.js';
 
+/** Yup looks each key up in a plain object, and throws a TypeError for one such as `constructor`. */
+function omitInheritedKeys(value) {
+  if (Array.isArray(value)) {
+    return value.map(omitInheritedKeys);
+  }
+  if (value === null || typeof value !== 'object') {
+    return value;
+  }
+  const entries = Object.entries(value).filter(([key]) => !(key in Object.prototype));
+  return Object.fromEntries(entries.map(([key, entry]) => [key, omitInheritedKeys(entry)]));
+}
+
 function parseInput(schema, data) {
   try {
-    return schema.validateSync(data ?? {}, { stripUnknown: true });
+    return schema.validateSync(omitInheritedKeys(data ?? {}), { stripUnknown: true });
   } catch (error) {
     if (!ValidationError.isError(error)) {
       throw error;
