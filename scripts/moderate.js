@@ -21,14 +21,13 @@ const USAGE = [
   ...[...COMMANDS].map(([name, { parameters }]) => `  ${[name, ...parameters].join(' ')}`),
 ].join('\n');
 
-const { values, positionals } = parseArgs({
-  options: { project: { type: 'string' } },
-  allowPositionals: true,
-});
-const [commandName, ...commandArguments] = positionals;
-const command = COMMANDS.get(commandName);
-
 try {
+  const { values, positionals } = parseArgs({
+    options: { project: { type: 'string' } },
+    allowPositionals: true,
+  });
+  const [commandName, ...commandArguments] = positionals;
+  const command = COMMANDS.get(commandName);
   if (!values.project || command?.parameters.length !== commandArguments.length) {
     throw new Error(USAGE);
   }

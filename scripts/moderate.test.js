@@ -27,3 +27,7 @@ it('prints the usage and exits with 1 when an argument is missing', () => {
     stderr: expect.stringContaining('remove-message <matchId> <messageId>'),
   });
 });
+
+it('names an unknown option without a stack trace', () => {
+  expect(runModerate('list', '--all').stderr).toMatch(/^Unknown option '--all'.*\n$/);
+});
