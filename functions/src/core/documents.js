@@ -23,3 +23,8 @@ export function parseRequiredSnapshot(snapshot) {
   }
   return parseSnapshot(snapshot);
 }
+
+/** Reads `paths` in one round trip. Unlike `transaction.getAll`, it accepts an empty list. */
+export async function getSnapshots({ db, transaction }, paths) {
+  return paths.length > 0 ? transaction.getAll(...paths.map(path => db.doc(path))) : [];
+}

@@ -1,5 +1,6 @@
 import { parseSnapshot } from '../core/documents.js';
 import { DomainError, getAppInviteErrorVariant, HOUR_MS, LIMITS } from '../domain/index.js';
+import { getParticipationReference } from '../matches/participations.js';
 import { findBlockedIds } from '../moderation/findBlockedIds.js';
 import { readAppInvite } from './readAppInvite.js';
 
@@ -18,7 +19,7 @@ async function readVisibleAppInvite(scope, { code, userId }) {
     findBlockedIds(scope, userId, [inviter.id]),
     match &&
       scope.transaction
-        .get(scope.db.doc(`participations/${match.id}_${userId}`))
+        .get(getParticipationReference(scope.db, match.id, userId))
         .then(parseSnapshot),
   ]);
   return blockedIds.length > 0 ? null : { ...details, participation };

@@ -1,7 +1,9 @@
+import { getSnapshots } from '../core/documents.js';
+
 /** Returns the current points of each of `userIds` at the complex, keyed by user id. */
-export async function getPointsByUserId({ db, transaction }, { userIds, complexId }) {
-  const references = userIds.map(userId => db.doc(`loyaltyBalances/${userId}_${complexId}`));
-  const snapshots = references.length > 0 ? await transaction.getAll(...references) : [];
+export async function getPointsByUserId(scope, { userIds, complexId }) {
+  const paths = userIds.map(userId => `loyaltyBalances/${userId}_${complexId}`);
+  const snapshots = await getSnapshots(scope, paths);
   return Object.fromEntries(
     snapshots.map((snapshot, index) => [userIds[index], snapshot.get('points') ?? 0]),
   );

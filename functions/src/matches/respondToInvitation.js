@@ -47,7 +47,7 @@ async function respondToInvitation(context, { matchId, isAccepted }) {
       context,
       matchId,
       (scope, { match, now }) => writeResponse(scope, { match, userId, now }),
-      { checksAccount: true },
+      { shouldCheckAccount: true },
     );
   } catch (error) {
     // A race for the last place can use up the retries; its losers must still get `match-full`.

@@ -4,17 +4,17 @@ import { sendPushes } from '../core/pushes.js';
 
 /**
  * Runs `callback({ db, transaction }, { match, now })` in a transaction that has read the match,
- * then sends the pushes that it returns, if any. `checksAccount` checks the caller's account in the
- * same round trip as that read, for a callable with `requiresProfile: false`.
+ * then sends the pushes that it returns, if any. `shouldCheckAccount` checks the caller's account
+ * in the same round trip as that read, for a callable with `requiresProfile: false`.
  */
-export async function runMatchTransaction(context, matchId, callback, { checksAccount } = {}) {
+export async function runMatchTransaction(context, matchId, callback, { shouldCheckAccount } = {}) {
   const { db, clock, userId } = context;
   const pushes = await db.runTransaction(async transaction => {
     const [matchSnapshot, ...accountSnapshots] = await transaction.getAll(
       db.doc(`matches/${matchId}`),
-      ...(checksAccount ? getAccountReferences(db, userId) : []),
+      ...(shouldCheckAccount ? getAccountReferences(db, userId) : []),
     );
-    if (checksAccount) {
+    if (shouldCheckAccount) {
       parseActiveProfile(accountSnapshots);
     }
     const match = parseRequiredSnapshot(matchSnapshot);

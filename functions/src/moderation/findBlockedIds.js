@@ -1,13 +1,11 @@
+import { getSnapshots } from '../core/documents.js';
+
 /** Returns those of `otherIds` who block `userId` or whom `userId` blocks. */
-export async function findBlockedIds({ db, transaction }, userId, otherIds) {
-  if (otherIds.length === 0) {
-    return [];
-  }
-  const references = otherIds.flatMap(otherId => [
-    db.doc(`blocks/${userId}_${otherId}`),
-    db.doc(`blocks/${otherId}_${userId}`),
-  ]);
-  const snapshots = await transaction.getAll(...references);
+export async function findBlockedIds(scope, userId, otherIds) {
+  const snapshots = await getSnapshots(
+    scope,
+    otherIds.flatMap(otherId => [`blocks/${userId}_${otherId}`, `blocks/${otherId}_${userId}`]),
+  );
   return otherIds.filter(
     (_, index) => snapshots[2 * index].exists || snapshots[2 * index + 1].exists,
   );

@@ -1,14 +1,12 @@
 import { parseRequiredSnapshot } from '../core/documents.js';
-import { createInvalidInputError, DomainError } from '../domain/index.js';
+import { assertIsJoined, createInvalidInputError } from '../domain/index.js';
 
 async function assertCanReportMessage({ db, userId }, { reportedId, matchId, messageId }) {
   const [match, message] = await db.getAll(
     db.doc(`matches/${matchId}`),
     db.doc(`matches/${matchId}/messages/${messageId}`),
   );
-  if (!parseRequiredSnapshot(match).joinedIds.includes(userId)) {
-    throw new DomainError('permission-denied', `userId ${userId} has not joined match ${matchId}`);
-  }
+  assertIsJoined(parseRequiredSnapshot(match), userId);
   if (parseRequiredSnapshot(message).senderId !== reportedId) {
     throw createInvalidInputError('userId', 'This player did not send that message.');
   }

@@ -1,6 +1,6 @@
 import { assertNotRevoked, getAccountReferences } from '../core/activeProfile.js';
 import { getFunctionUrl } from '../core/getFunctionUrl.js';
-import { getSearchTokens } from '../domain/index.js';
+import { AWARDS, getSearchTokens } from '../domain/index.js';
 
 function getNewProfileFields(userId, now) {
   return {
@@ -8,7 +8,7 @@ function getNewProfileFields(userId, now) {
     photoUrl: null,
     role: 'player',
     playedMatchCount: 0,
-    awardCounts: { butcher: 0, boss: 0, wall: 0 },
+    awardCounts: Object.fromEntries(AWARDS.map(award => [award, 0])),
     createdAt: new Date(now),
   };
 }
