@@ -55,6 +55,20 @@ function ReplayBar({ match }) {
   );
 }
 
+function RebookBar({ complexId }) {
+  const navigation = useNavigation();
+  return (
+    <ActionBar>
+      <Column isFlexible>
+        <Button
+          title="Pick another slot"
+          onPress={() => navigation.navigate('ComplexDetail', { complexId })}
+        />
+      </Column>
+    </ActionBar>
+  );
+}
+
 /** The main action for the player's status and the match's state, if there is one. */
 export function MatchActionBar({ match, now }) {
   const status = getRosterStatus(match, useUserId());
@@ -62,6 +76,9 @@ export function MatchActionBar({ match, now }) {
 
   if (status === 'joined' && isPlayedOrClosed(match)) {
     return <ReplayBar match={match} />;
+  }
+  if (status === 'joined' && match.state === 'cancelled') {
+    return <RebookBar complexId={match.complexId} />;
   }
   if (!status || !isRosterOpen(match, now)) {
     return null;

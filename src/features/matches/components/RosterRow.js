@@ -1,5 +1,6 @@
 import { getFirstName } from '@five-side/functions/domain';
 import { Badge } from '../../../components';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useUserId } from '../../auth/hooks/useUserId';
 import { PlayerRow } from '../../profile/components/PlayerRow';
 import { useProfile } from '../../profile/hooks/useProfiles';
@@ -16,6 +17,7 @@ export function RosterRow({ userId, inviterId, inviterPrefix, badge, onPress, st
   const ownId = useUserId();
   const { isDeleted } = useProfile(userId);
   const inviter = useProfile(inviterId);
+  const showsBadge = !useHasLargeText() && Boolean(badge);
   const details = [
     userId === ownId && 'You',
     inviter && !inviter.isLoading && `${inviterPrefix} ${getInviterName(inviter, ownId)}`,
@@ -23,8 +25,8 @@ export function RosterRow({ userId, inviterId, inviterPrefix, badge, onPress, st
   return (
     <PlayerRow
       userId={userId}
-      subtitle={details.filter(Boolean).join(' · ')}
-      trailing={badge ? <Badge {...badge} /> : null}
+      subtitle={[...details, !showsBadge && badge?.text].filter(Boolean).join(' · ')}
+      trailing={showsBadge ? <Badge {...badge} /> : null}
       accessibilityHint={[...details, badge?.text].filter(Boolean).join(', ')}
       onPress={userId === ownId || isDeleted ? undefined : () => onPress(userId)}
       style={style}
