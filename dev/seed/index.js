@@ -8,7 +8,7 @@ import { seedSlots } from './seedSlots.js';
 
 /** Fills empty emulators with sample data, dated from `now`. Needs an initialised admin app. */
 export async function seedDatabase({ now = Date.now() } = {}) {
-  const [venues] = await Promise.all([seedComplexes(), seedPeople()]);
+  const [venues] = await Promise.all([seedComplexes(), seedPeople(now)]);
   await seedSlots(venues, now);
   const matchById = await seedMatches(venues, now);
   await Promise.all([

@@ -1,5 +1,9 @@
+import { DAY_MS } from '../../functions/src/domain/index.js';
 import { createTestUser, seedFriendship } from '../factories/index.js';
 import { TEST_ACCOUNTS } from '../testAccounts.js';
+
+// Older than the first sample match.
+const ACCOUNT_AGE_MS = 120 * DAY_MS;
 
 const OTHER_NAMES_BY_ID = {
   tom: 'Tom Becker',
@@ -39,13 +43,16 @@ const PENDING_REQUESTS = [
 ];
 
 /** Writes the Auth users, profiles, friendships and friend requests. */
-export async function seedPeople() {
+export async function seedPeople(now) {
+  const createdAt = new Date(now - ACCOUNT_AGE_MS);
   const accounts = [
     ...TEST_ACCOUNTS.map(({ id, displayName, email }) => ({ id, displayName, email })),
     ...Object.entries(OTHER_NAMES_BY_ID).map(([id, displayName]) => ({ id, displayName })),
   ];
   await Promise.all([
-    ...accounts.map(account => createTestUser({ ...account, ...FIELDS_BY_ID[account.id] })),
+    ...accounts.map(account =>
+      createTestUser({ ...account, createdAt, ...FIELDS_BY_ID[account.id] }),
+    ),
     ...Object.entries(FRIEND_IDS_BY_REQUESTER_ID).flatMap(([requesterId, friendIds]) =>
       friendIds.map(id => seedFriendship({ id: requesterId }, { id })),
     ),

@@ -9,15 +9,15 @@ import { Touchable } from './Touchable';
 
 /**
  * A title and subtitle after `icon` or `leading`. `trailing` is decoration inside the pressable
- * area; `action` is a separate control beside it, or under it with large text. Other props go to
- * the `Touchable`.
+ * area; `action` is a separate control beside it. Large text hides `icon` and moves `action`
+ * under the text. Other props go to the `Touchable`.
  */
 export function ListRow({
   title,
   subtitle,
   icon,
   tone,
-  leading = icon ? <IconTile icon={icon} tone={tone} /> : null,
+  leading,
   trailing,
   action,
   hasChevron = false,
@@ -26,11 +26,13 @@ export function ListRow({
   style,
   ...touchableProps
 }) {
-  const isStacked = useHasLargeText() && Boolean(action);
+  const hasLargeText = useHasLargeText();
+  const iconTile = icon && !hasLargeText ? <IconTile icon={icon} tone={tone} /> : null;
+  const isStacked = hasLargeText && Boolean(action);
   const contentStyle = [styles.content, isStacked && styles.fullWidth];
   const content = (
     <>
-      {leading}
+      {leading ?? iconTile}
       <Column isFlexible>
         <Text variant="rowTitle" color={titleColor}>
           {title}

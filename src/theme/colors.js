@@ -58,6 +58,7 @@ export const DARK_COLORS = {
 /** The foreground and background colour names of each `tone` that a component accepts. */
 export const TONES = {
   accent: { foreground: 'accentText', background: 'accentTint' },
+  solid: { foreground: 'onAccent', background: 'accent' },
   success: { foreground: 'success', background: 'successTint' },
   warning: { foreground: 'warning', background: 'warningTint' },
   danger: { foreground: 'danger', background: 'dangerTint' },

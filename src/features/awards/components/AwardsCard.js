@@ -17,7 +17,7 @@ export function AwardsCard({ match }) {
     case 'open':
       return (
         <Card isHighlighted>
-          <ListRow icon="trophy" title="Who stood out?" subtitle={progressText} />
+          <ListRow icon="trophy" tone="solid" title="Who stood out?" subtitle={progressText} />
           <Button title="Vote awards" icon="vote" onPress={() => openScreen('AwardsVote')} />
         </Card>
       );
@@ -47,6 +47,7 @@ export function AwardsCard({ match }) {
         <Card isHighlighted>
           <ListRow
             icon="trophy"
+            tone="solid"
             title="The results are in"
             subtitle={formatWonAwards(getWonAwards(match, userId)) ?? 'See how the vote went.'}
           />

@@ -21,7 +21,7 @@ export const NotificationCard = memo(function NotificationCard({
       style={styles.card}
     >
       <Row style={styles.content}>
-        <IconTile icon={icon} tone={isNew ? 'accent' : 'neutral'} />
+        <IconTile icon={icon} tone={isNew ? 'solid' : 'neutral'} />
         <Column isFlexible style={styles.text}>
           <Text variant="rowTitle">{title}</Text>
           {body ? <Text color="textMuted">{body}</Text> : null}

@@ -43,7 +43,11 @@ export function NotificationsScreen({ navigation }) {
       title="Nothing new"
       message="Invitations, messages and results will show up here."
     >
-      <Button title="Book a match" onPress={() => navigation.popTo('Tabs', { screen: 'Book' })} />
+      <Button
+        title="Book a match"
+        icon="plus"
+        onPress={() => navigation.popTo('Tabs', { screen: 'Book' })}
+      />
     </EmptyState>
   );
 

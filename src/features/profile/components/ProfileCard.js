@@ -1,6 +1,7 @@
 import { AWARDS, formatCount } from '@five-side/functions/domain';
 import { View } from 'react-native';
 import { Avatar, Card, Column, Icon, IconButton, Row, Text } from '../../../components';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { createStylesHook, RADII, SIZES, SPACING } from '../../../theme';
 import { AWARD_DETAILS } from '../../awards/awardDetails';
 
@@ -24,9 +25,19 @@ export function ProfileCard({ profile, onEditPress }) {
   const styles = useStyles();
   const { id, displayName, photoUrl, playedMatchCount, awardCounts } = profile;
   const awardCount = AWARDS.reduce((sum, award) => sum + awardCounts[award], 0);
+  const hasLargeText = useHasLargeText();
+  const summary = (
+    <Column isFlexible={!hasLargeText}>
+      <Text variant="subtitle">{displayName}</Text>
+      <Text color="textMuted">
+        {formatCount(playedMatchCount, 'match', 'matches')} played ·{' '}
+        {formatCount(awardCount, 'award')}
+      </Text>
+    </Column>
+  );
   return (
     <Card>
-      <Row>
+      <Row isSpread>
         <View style={styles.ring}>
           <Avatar
             userId={id}
@@ -35,15 +46,10 @@ export function ProfileCard({ profile, onEditPress }) {
             size={SIZES.avatarLarge}
           />
         </View>
-        <Column isFlexible>
-          <Text variant="subtitle">{displayName}</Text>
-          <Text color="textMuted">
-            {formatCount(playedMatchCount, 'match', 'matches')} played ·{' '}
-            {formatCount(awardCount, 'award')}
-          </Text>
-        </Column>
+        {hasLargeText ? null : summary}
         <IconButton icon="pencil" label="Edit profile" onPress={onEditPress} />
       </Row>
+      {hasLargeText ? summary : null}
       <Row gap="sm" style={styles.tiles}>
         {AWARDS.map(award => (
           <AwardCountTile key={award} award={award} count={awardCounts[award]} />

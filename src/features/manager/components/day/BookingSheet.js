@@ -1,12 +1,8 @@
-import {
-  canManagerCancel,
-  formatDateTime,
-  formatTime,
-  hasStarted,
-} from '@five-side/functions/domain';
+import { canManagerCancel, hasStarted } from '@five-side/functions/domain';
 import { useState } from 'react';
 import { BottomSheet, Button, Notice, OfflineHint } from '../../../../components';
 import { useNow } from '../../../../hooks/useNow';
+import { formatMatchTimes } from '../../../matches/matchText';
 import { PlayerRow } from '../../../profile/components/PlayerRow';
 import { formatMatchDetails } from '../../formatMatchDetails';
 import { useMarkPlayed } from '../../hooks/useMarkPlayed';
@@ -25,7 +21,7 @@ export function BookingSheet({ entry, onClose }) {
   }
   return (
     <BottomSheet
-      title={`${formatDateTime(match.startsAt, match.timezone)} – ${formatTime(match.endsAt, match.timezone)}`}
+      title={formatMatchTimes(match)}
       subtitle={formatMatchDetails(match)}
       onClose={onClose}
     >
