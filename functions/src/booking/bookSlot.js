@@ -5,6 +5,7 @@ import { parseRequiredSnapshot, parseSnapshot } from '../core/documents.js';
 import { isTransactionAborted } from '../core/toHttpsError.js';
 import {
   assertBelowBookingLimit,
+  assertIsJoined,
   assertPriceIsExpected,
   assertSlotIsOffered,
   bookSlotSchema,
@@ -17,22 +18,43 @@ import { writeBooking } from './writeBooking.js';
 
 const MAX_ATTEMPT_COUNT = 3;
 
-async function countActiveBookings({ db, userId }, complexId) {
-  const bookings = await db
+function getActiveBookings({ db, userId }) {
+  return db
     .collection('bookings')
     .where('bookedById', '==', userId)
-    .where('complexId', '==', complexId)
     .where('status', '==', 'active')
-    .select()
+    .select('complexId')
     .get();
-  return bookings.size;
+}
+
+/**
+ * `earlyBookings` was read before `profile` was locked. Each booking writes its player's profile,
+ * so it is complete unless the profile is newer.
+ */
+async function countActiveBookings(context, { earlyBookings, profile, complexId }) {
+  const isStale = profile.updateTime.toMillis() >= earlyBookings.readTime.toMillis();
+  const { docs } = isStale ? await getActiveBookings(context) : earlyBookings;
+  return docs.filter(booking => booking.get('complexId') === complexId).length;
 }
 
 async function assertFormerPlayer({ db, userId }, replayOfMatchId) {
-  const match = parseRequiredSnapshot(await db.doc(`matches/${replayOfMatchId}`).get());
-  if (!match.joinedIds.includes(userId)) {
-    throw new DomainError('permission-denied', `${userId} is not in joinedIds of ${match.id}`);
-  }
+  assertIsJoined(parseRequiredSnapshot(await db.doc(`matches/${replayOfMatchId}`).get()), userId);
+}
+
+/** Returns the snapshots that decide a booking. `venue` is its complex and pitch, if it has a slot. */
+async function readBookingSnapshots({ db, userId }, transaction, { slotId, matchId }) {
+  // The slot is not locked, because many readers of one lock deadlock when they all write. The
+  // commit requires its `updateTime` to be unchanged instead.
+  const slot = await db.doc(`slots/${slotId}`).get();
+  const venuePaths = slot.exists
+    ? [`complexes/${slot.get('complexId')}`, `pitches/${slot.get('pitchId')}`]
+    : [];
+  const [booking, profile, revocation, ...venue] = await transaction.getAll(
+    db.doc(`bookings/${matchId}`),
+    ...getAccountReferences(db, userId),
+    ...venuePaths.map(path => db.doc(path)),
+  );
+  return { slotSnapshot: slot, booking, profile, revocation, venue };
 }
 
 function spendFreeGame(scope, { userId, complex, matchId, previousPoints, now }) {
@@ -55,13 +77,11 @@ function spendFreeGame(scope, { userId, complex, matchId, previousPoints, now })
 
 async function applyBooking(context, transaction, input) {
   const { db, clock, userId } = context;
-  // The slot is not locked, because many readers of one lock deadlock when they all write. The
-  // commit requires its `updateTime` to be unchanged instead.
-  const [slotSnapshot, [booking, ...account]] = await Promise.all([
-    db.doc(`slots/${input.slotId}`).get(),
-    transaction.getAll(db.doc(`bookings/${input.matchId}`), ...getAccountReferences(db, userId)),
+  const [{ slotSnapshot, booking, profile, revocation, venue }, earlyBookings] = await Promise.all([
+    readBookingSnapshots(context, transaction, input),
+    getActiveBookings(context),
   ]);
-  parseActiveProfile(account);
+  parseActiveProfile([profile, revocation]);
   if (booking.exists) {
     if (booking.get('bookedById') !== userId) {
       throw new DomainError('permission-denied', `matchId ${booking.id} belongs to another user`);
@@ -75,14 +95,13 @@ async function applyBooking(context, transaction, input) {
   }
 
   const scope = { db, transaction };
-  const { complexId, pitchId } = slot;
-  const [snapshots, activeBookingCount, pointsByUserId] = await Promise.all([
-    transaction.getAll(db.doc(`complexes/${complexId}`), db.doc(`pitches/${pitchId}`)),
-    countActiveBookings(context, complexId),
+  const { complexId } = slot;
+  const [activeBookingCount, pointsByUserId] = await Promise.all([
+    countActiveBookings(context, { earlyBookings, profile, complexId }),
     input.useFreeGame && getPointsByUserId(scope, { userIds: [userId], complexId }),
     input.replayOfMatchId && assertFormerPlayer(context, input.replayOfMatchId),
   ]);
-  const [complex, pitch] = snapshots.map(parseRequiredSnapshot);
+  const [complex, pitch] = venue.map(parseRequiredSnapshot);
   const now = clock.now();
   assertSlotIsOffered({ slot, complex, pitch, now });
   assertPriceIsExpected(slot, input.expectedPrice);
@@ -95,7 +114,7 @@ async function applyBooking(context, transaction, input) {
   const lastUpdateTime = slotSnapshot.updateTime;
   transaction.update(slotSnapshot.ref, { status: 'booked' }, { lastUpdateTime });
   // This write serialises one player's bookings, which keeps `activeBookingCount` exact.
-  transaction.update(db.doc(`profiles/${userId}`), { bookedMatchCount: FieldValue.increment(1) });
+  transaction.update(profile.ref, { bookedMatchCount: FieldValue.increment(1) });
   writeBooking(scope, { input, userId, slot, complex, pitch, now });
 }
 
