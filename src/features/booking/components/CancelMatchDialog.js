@@ -16,14 +16,14 @@ function getConsequences({ memberIds, usedFreeGame }) {
 }
 
 /** For the organiser: confirms before the cutoff, and afterwards explains what to do instead. */
-export function CancelMatchDialog({ match, isVisible, onClose }) {
+export function CancelMatchDialog({ match, onClose }) {
   const now = useNow();
   const { mutate, isPending } = useMutation(cancelMatch, {
     successMessage: 'Match cancelled',
     onSuccess: () => onClose(),
   });
 
-  if (!isVisible || match.state === 'cancelled') {
+  if (match.state === 'cancelled') {
     return null;
   }
   if (!canOrganiserCancel(match, now)) {

@@ -53,9 +53,7 @@ export function MatchMenu({ match, now }) {
       {overlay === 'handover' ? <HandoverSheet match={match} onClose={closeOverlay} /> : null}
       {overlay === 'score' ? <ScoreSheet match={match} onClose={closeOverlay} /> : null}
       {overlay === 'leave' ? <LeaveMatchDialog match={match} onClose={closeOverlay} /> : null}
-      {overlay === 'cancel' ? (
-        <CancelMatchDialog match={match} isVisible onClose={closeOverlay} />
-      ) : null}
+      {overlay === 'cancel' ? <CancelMatchDialog match={match} onClose={closeOverlay} /> : null}
     </>
   );
 }
