@@ -86,6 +86,8 @@ export async function renderApp(user, serviceOverrides = {}) {
 
     /** Waits for the one enabled control whose label matches, and presses it. */
     async press(label) {
+      // `getBy` would format the whole tree on each failed poll, which `findBy` does only once.
+      await queries.findByLabelText(label);
       const control = await waitFor(() => {
         const element = queries.getByLabelText(label);
         expect(element).toBeEnabled();
