@@ -1,6 +1,7 @@
 import { parseRequiredSnapshot } from '../core/documents.js';
 import { createMatchPushes, sendPushes } from '../core/pushes.js';
 import { addCalendarDays, hasStarted, NOTIFICATION_TYPES } from '../domain/index.js';
+import { findExistingUserIds } from '../lifecycle/findExistingUserIds.js';
 import { regenerateSlots } from '../slots/regenerateSlots.js';
 import { releaseSlot } from '../slots/releaseSlot.js';
 import { refundFreeGame } from './refundFreeGame.js';
@@ -16,9 +17,12 @@ async function writeCancellation({ db, transaction }, { match, cancellationReaso
   );
   const [booking, slot, complex, pitch] = snapshots.map(parseRequiredSnapshot);
   const isNoShow = hasStarted(match, now);
+  const isPlayed = match.state !== 'upcoming';
+  // A deleted account stays in the roster of a played match, and nothing may be written for it.
+  const memberIds = isPlayed ? await findExistingUserIds(scope, match.joinedIds) : match.memberIds;
 
-  if (match.state !== 'upcoming') {
-    await revokeMatchCredits(scope, { match, now });
+  if (isPlayed) {
+    await revokeMatchCredits(scope, { match, userIds: memberIds, now });
   } else if (!isNoShow && booking.pointsSpent > 0) {
     await refundFreeGame(scope, { booking, now });
   }
@@ -29,7 +33,7 @@ async function writeCancellation({ db, transaction }, { match, cancellationReaso
   });
   transaction.update(db.doc(`bookings/${match.id}`), { status: 'cancelled' });
   const { isDeleted } = releaseSlot(scope, { slot, complex, pitch });
-  return { match, deletedSlot: isDeleted ? slot : null };
+  return { match, memberIds, deletedSlot: isDeleted ? slot : null };
 }
 
 /**
@@ -55,9 +59,9 @@ export async function applyCancellation(
     return;
   }
 
-  const { match, deletedSlot } = cancellation;
+  const { match, memberIds, deletedSlot } = cancellation;
   const type = NOTIFICATION_TYPES.matchCancelled;
-  await sendPushes(context, createMatchPushes(match.memberIds, { type, match, actorId }));
+  await sendPushes(context, createMatchPushes(memberIds, { type, match, actorId }));
   if (deletedSlot) {
     await regenerateSlots(context, {
       complexId: match.complexId,

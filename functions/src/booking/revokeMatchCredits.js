@@ -1,10 +1,10 @@
 import { FieldValue } from 'firebase-admin/firestore';
+import { getSnapshots } from '../core/documents.js';
+import { getWonAwards } from '../domain/index.js';
 import { getPointsByUserId, writeLedgerEntry } from '../loyalty/loyaltyLedger.js';
 
-async function getExistingSnapshots({ db, transaction }, paths) {
-  const references = paths.map(path => db.doc(path));
-  const snapshots = references.length > 0 ? await transaction.getAll(...references) : [];
-  return snapshots.filter(snapshot => snapshot.exists);
+async function getExistingSnapshots(scope, paths) {
+  return (await getSnapshots(scope, paths)).filter(snapshot => snapshot.exists);
 }
 
 function getCommunityLinkPaths(userIds) {
@@ -22,10 +22,8 @@ function revokePoints(scope, { entry, previousPoints, now }) {
   }
 }
 
-function revokeProfileCounts({ transaction }, { profile, winnerByAward }) {
-  const awardFields = Object.entries(winnerByAward ?? {})
-    .filter(([, winnerId]) => winnerId === profile.id)
-    .map(([award]) => `awardCounts.${award}`);
+function revokeProfileCounts({ transaction }, { profile, match }) {
+  const awardFields = getWonAwards(match, profile.id).map(award => `awardCounts.${award}`);
   const decrements = ['playedMatchCount', ...awardFields]
     .filter(field => profile.get(field) > 0)
     .map(field => [field, FieldValue.increment(-1)]);
@@ -43,11 +41,11 @@ function revokeCommunityLink({ transaction }, link) {
 }
 
 /**
- * Takes back what a played match credited, never below zero: points, profile counts and community
- * links. It reads, then writes. `scope` is `{ db, transaction }`.
+ * Takes back what a played match credited to `userIds`, never below zero: points, profile counts
+ * and community links. It reads, then writes. `scope` is `{ db, transaction }`.
  */
-export async function revokeMatchCredits(scope, { match, now }) {
-  const { joinedIds: userIds, complexId, winnerByAward } = match;
+export async function revokeMatchCredits(scope, { match, userIds, now }) {
+  const { complexId } = match;
   const entryPaths = userIds.map(userId => `loyaltyLedger/${match.id}_${userId}_match`);
   const profilePaths = userIds.map(userId => `profiles/${userId}`);
   const [pointsByUserId, entries, profiles, links] = await Promise.all([
@@ -60,6 +58,6 @@ export async function revokeMatchCredits(scope, { match, now }) {
   for (const entry of entries) {
     revokePoints(scope, { entry, previousPoints: pointsByUserId[entry.get('userId')], now });
   }
-  profiles.forEach(profile => revokeProfileCounts(scope, { profile, winnerByAward }));
+  profiles.forEach(profile => revokeProfileCounts(scope, { profile, match }));
   links.forEach(link => revokeCommunityLink(scope, link));
 }

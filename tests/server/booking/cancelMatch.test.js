@@ -199,6 +199,20 @@ describe('a no-show after the job marked the match played', () => {
     expect(link?.matchesTogether).toBe(expected);
   });
 
+  it('does not notify a deleted account', async () => {
+    await callFunction('deleteAccount', guests[0]);
+    await cancelAs(manager, 'Nobody came');
+    const pushes = pushGateway.sentPushes.filter(({ type }) => type === 'matchCancelled');
+    expect(pushes).toMatchObject([{ userId: organiser.id }]);
+  });
+
+  it('writes no ledger entry for an account that is being deleted', async () => {
+    await getFirestore().doc(`revokedAccounts/${guests[0].id}`).set({ reason: 'deleted' });
+    await cancelAs(manager, 'Nobody came');
+    const entries = await readCollection('loyaltyLedger', { matchId: match.id, reason: 'noShow' });
+    expect(entries).toMatchObject([{ userId: organiser.id }]);
+  });
+
   it('is refused from the closing time', async () => {
     clock.setTime(match.endsAt + 72 * HOUR_MS);
     await expectDomainError(cancelAs(manager, 'Nobody came'), 'cancellation-closed');
