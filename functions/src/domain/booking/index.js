@@ -1,6 +1,7 @@
 export * from './bookingRules.js';
 export * from './cancellation.js';
 export {
+  closesNextDay,
   findOpeningInterval,
   generateSlotTimes,
   getBookableDates,

@@ -17,8 +17,14 @@ export function getIsoWeekday(calendarDate) {
   return moment.utc(calendarDate).isoWeekday();
 }
 
+export function closesNextDay({ opensAt, closesAt }) {
+  return closesAt <= opensAt;
+}
+
 function getOpeningInterval({ businessDate, timezone, opensAt, closesAt }) {
-  const closingDate = closesAt <= opensAt ? addCalendarDays(businessDate, 1) : businessDate;
+  const closingDate = closesNextDay({ opensAt, closesAt })
+    ? addCalendarDays(businessDate, 1)
+    : businessDate;
   return {
     openingTime: parseWallTime(businessDate, opensAt, timezone),
     closingTime: parseWallTime(closingDate, closesAt, timezone),

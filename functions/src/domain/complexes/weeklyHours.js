@@ -1,4 +1,5 @@
 import moment from 'moment-timezone';
+import { closesNextDay } from '../booking/index.js';
 
 const MINUTES_PER_DAY = 24 * 60;
 
@@ -11,10 +12,6 @@ export function formatWeekday(weekday, format = 'dddd') {
 
 function getMinuteOfDay(wallTime) {
   return moment.duration(wallTime).asMinutes();
-}
-
-export function closesNextDay({ opensAt, closesAt }) {
-  return closesAt <= opensAt;
 }
 
 function getOpenMinutes(hours) {
