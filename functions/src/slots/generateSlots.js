@@ -4,7 +4,12 @@ import { createContext } from '../core/createContext.js';
 import { REGION } from '../domain/index.js';
 import { regenerateSlots } from './regenerateSlots.js';
 
-const OPTIONS = { region: REGION, schedule: 'every day 03:00', timeoutSeconds: 1800 };
+const OPTIONS = {
+  region: REGION,
+  schedule: 'every day 03:00',
+  timeoutSeconds: 1800,
+  memory: '512MiB',
+};
 
 export function createGenerateSlots(dependencies) {
   return onSchedule(OPTIONS, async () => {
