@@ -6,6 +6,7 @@ function createAccount(id, displayName, description) {
 export const TEST_ACCOUNTS = [
   createAccount('sam', 'Sam Carter', 'Organiser with matches, an open vote and a free game'),
   createAccount('ines', 'Inés Moreau', "Sam's friend, who plays in the next match"),
+  createAccount('mateo', 'Mateo Rodríguez', "Inés's friend, but not Sam's"),
   createAccount('noah', 'Noah Lindqvist', "Invited to Sam's next match"),
   createAccount('rookie', 'Robin Hale', 'Player with no friends or matches yet'),
   createAccount('manager', 'Marta Silva', 'Manager of two complexes'),

@@ -9,7 +9,6 @@ const OTHER_NAMES_BY_ID = {
   tom: 'Tom Becker',
   karim: 'Karim Haddad',
   lucia: 'Lucía Pereira',
-  mateo: 'Mateo Rodríguez',
   eleonore: 'Éléonore Garnier',
   soren: 'Søren Dahl',
   lukasz: 'Łukasz Nowak',

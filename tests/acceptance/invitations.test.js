@@ -22,7 +22,7 @@ it('check 3: an invited friend accepts on Home and appears as a participant', as
   await anaApp.press('Confirm');
   await anaApp.press('Ben Brook');
   await anaApp.press('Send 1 invitation');
-  await anaApp.findByText(/No reply yet/);
+  await anaApp.findByText('No reply yet');
 
   const benApp = await renderApp(ben);
   await benApp.findByLabelText(/^Open invitation from Ana Alves/);

@@ -68,7 +68,7 @@ describe('invitation on Home', () => {
 
     await (await renderApp(player)).press('Decline');
 
-    expect(await organiserApp.findByText(/Declined/)).toBeOnTheScreen();
+    expect(await organiserApp.findByText('Declined')).toBeOnTheScreen();
   });
 });
 

@@ -1,8 +1,13 @@
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
+
+// The preset's window is 750 wide at twice the text size, which selects the large-text layouts.
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
 
 // The first call of each function starts an emulator process.
 configure({ asyncUtilTimeout: 25_000 });
