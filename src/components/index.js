@@ -14,6 +14,7 @@ export * from './DiscardChangesGuard';
 export * from './EmptyState';
 export * from './FieldMessage';
 export * from './GroupedRow';
+export * from './getIndexKey';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';

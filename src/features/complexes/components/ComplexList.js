@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import {
   Button,
   EmptyState,
+  getIndexKey,
   LIST_PROPS,
   QueryFallback,
   SearchField,
@@ -14,11 +15,6 @@ import { SPACING } from '../../../theme';
 import { getListedComplexesQuery } from '../complexesApi';
 import { createComplexIndex, searchComplexIndex } from '../complexSearch';
 import { ComplexCard } from './ComplexCard';
-
-// Keyed by index, so that a keystroke updates the mounted cards instead of mounting new ones.
-function getRowKey(_, index) {
-  return String(index);
-}
 
 function ComplexListFallback({ query, onClearSearch }) {
   if (!query.data) {
@@ -79,7 +75,7 @@ export function ComplexList({ position }) {
         {...LIST_PROPS}
         ref={listRef}
         data={entries}
-        keyExtractor={getRowKey}
+        keyExtractor={getIndexKey}
         renderItem={renderEntry}
         initialNumToRender={6}
         windowSize={3}

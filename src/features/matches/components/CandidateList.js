@@ -1,6 +1,13 @@
 import { useDeferredValue, useState } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
-import { Column, EmptyState, LIST_PROPS, SearchField, SectionHeader } from '../../../components';
+import {
+  Column,
+  EmptyState,
+  getIndexKey,
+  LIST_PROPS,
+  SearchField,
+  SectionHeader,
+} from '../../../components';
 import { SPACING } from '../../../theme';
 import { useCandidateSections } from '../hooks/useCandidateSections';
 import { CandidateRow } from './CandidateRow';
@@ -41,6 +48,7 @@ export function CandidateList({ candidates, selection, notice, linkCard }) {
       {...LIST_PROPS}
       contentContainerStyle={[LIST_PROPS.contentContainerStyle, styles.content]}
       sections={sections}
+      keyExtractor={getIndexKey}
       extraData={selection}
       windowSize={5}
       stickySectionHeadersEnabled={false}
