@@ -6,13 +6,15 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
 ];
 
-function createAppProject(platform) {
+const SCREEN_TEST_DIRECTORIES = ['tests/acceptance', 'tests/screens'];
+
+function createAppProject(platform, testDirectories) {
   return {
     displayName: platform,
     preset: '@react-native/jest-preset',
     haste: { ...reactNativePreset.haste, defaultPlatform: platform },
     testEnvironment: 'node',
-    testMatch: ['<rootDir>/{src,tests/acceptance,tests/screens}/**/*.test.js'],
+    testMatch: testDirectories.map(directory => `<rootDir>/${directory}/**/*.test.js`),
     modulePathIgnorePatterns: ['<rootDir>/build/'],
     resolver: 'react-native-reanimated/jest/resolver',
     transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
@@ -36,7 +38,7 @@ module.exports = {
       ],
       modulePathIgnorePatterns: ['<rootDir>/build/'],
     },
-    createAppProject('ios'),
-    createAppProject('android'),
+    createAppProject('ios', ['src', ...SCREEN_TEST_DIRECTORIES]),
+    createAppProject('android', SCREEN_TEST_DIRECTORIES),
   ],
 };

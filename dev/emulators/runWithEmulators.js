@@ -1,9 +1,11 @@
 import { execa } from 'execa';
 import { prepareFirebaseCommand } from './prepareFirebaseCommand.js';
 
-/** The Functions SDK logs this line for every call, whatever the verbosity. */
+// Logged for every call and every function process, whatever the verbosity.
+const CALL_LOG_PATTERN = /Callable request verification passed|Loaded environment variables/;
+
 function* dropCallLog(line) {
-  if (!line.includes('Callable request verification passed')) {
+  if (!CALL_LOG_PATTERN.test(line)) {
     yield line;
   }
 }

@@ -2,7 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 import { createTestUser, getLocalTime, seedBookableSlot } from '../../dev/factories/index.js';
 import { formatCalendarDate } from '../../functions/src/domain/index.js';
 import { pickNominees, seedPlayedMatch } from '../support/awardScreens.js';
-import { getSlotLabel } from '../support/bookingFlow.js';
+import { getSlotLabel } from '../support/getSlotLabel.js';
 import { readCollection } from '../support/database.js';
 import { createNamedUsers, renderMatchDetail } from '../support/matchScreens.js';
 import { renderApp } from '../support/renderApp.js';

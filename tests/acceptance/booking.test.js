@@ -10,7 +10,8 @@ import {
   seedSlot,
 } from '../../dev/factories/index.js';
 import { HOUR_MS } from '../../functions/src/domain/index.js';
-import { getSlotLabel, openBookingConfirm, openSlotGrid } from '../support/bookingFlow.js';
+import { openBookingConfirm, openSlotGrid } from '../support/bookingFlow.js';
+import { getSlotLabel } from '../support/getSlotLabel.js';
 import { readCollection, readDocument, updateDocument } from '../support/database.js';
 import { createNamedUsers, renderMatchDetail } from '../support/matchScreens.js';
 import { renderApp } from '../support/renderApp.js';

@@ -1,6 +1,4 @@
 import { fork } from 'node:child_process';
-import { deleteApp, initializeApp } from 'firebase-admin/app';
-import { getFirestore } from 'firebase-admin/firestore';
 import { PROJECT_ID } from '../../dev/emulators/settings.js';
 import { createTestUser, seedBookableSlot } from '../../dev/factories/index.js';
 import { getDevicePath } from '../../dev/preview/launchOptions.js';
@@ -8,14 +6,16 @@ import { PHONE_SIZES } from '../../dev/preview/phoneSizes.js';
 import { collectConsoleProblems } from '../../dev/screenshots/collectConsoleProblems.js';
 import { launchBrowser } from '../../dev/screenshots/launchBrowser.js';
 import { formatCalendarDate } from '../../functions/src/domain/index.js';
-import { getSlotLabel } from '../support/bookingFlow.js';
+import { getSlotLabel } from '../support/getSlotLabel.js';
 import { readDocument } from '../support/database.js';
+import { setUpAdminApp } from '../support/setUpAdminApp.js';
 
 // Covers Metro's first build, with an empty cache, beside another Jest worker.
 const BUILD_TIMEOUT_MS = 480_000;
 const TEST_TIMEOUT_MS = 180_000;
 
-const adminApp = initializeApp({ projectId: PROJECT_ID });
+setUpAdminApp(PROJECT_ID);
+
 let previewProcess;
 let previewUrl;
 let browser;
@@ -32,8 +32,6 @@ beforeAll(async () => {
 afterAll(async () => {
   previewProcess?.kill();
   await browser?.close();
-  await getFirestore().terminate();
-  await deleteApp(adminApp);
 });
 
 it(

@@ -7,6 +7,8 @@ import { SIZES } from '../../src/theme';
 import { renderApp } from '../support/renderApp.js';
 import { SCREEN_CATALOG, seedCatalogData } from '../support/screenCatalog.js';
 
+const CATALOG_TIMEOUT_MS = 180_000;
+
 function findControls(app) {
   return app.container.findAll(
     node =>
@@ -35,9 +37,9 @@ async function waitUntilLoaded(app) {
   });
 }
 
-async function expectAccessibleControls(app) {
+async function findViolations(app) {
   await waitUntilLoaded(app);
-  expect(findControls(app).flatMap(getViolations)).toEqual([]);
+  return findControls(app).flatMap(getViolations);
 }
 
 it('has a catalog entry for every route', () => {
@@ -46,27 +48,31 @@ it('has a catalog entry for every route', () => {
 });
 
 describe('every control has a role, a label and a full touch target', () => {
-  let data;
-
-  beforeAll(async () => {
-    data = await seedCatalogData();
-  });
-
   it('on SignIn', async () => {
-    await expectAccessibleControls(await renderApp(null));
+    expect(await findViolations(await renderApp(null))).toEqual([]);
   });
 
   it('on CreateProfile', async () => {
-    await expectAccessibleControls(await renderApp(await createTestUser({ hasProfile: false })));
+    const app = await renderApp(await createTestUser({ hasProfile: false }));
+    expect(await findViolations(app)).toEqual([]);
   });
 
-  it.each(Object.keys(SCREEN_CATALOG))('on %s', async screenName => {
-    const app = await renderApp(data.user);
-    if (screenName in managerRoutes) {
-      await app.navigate(...SCREEN_CATALOG.Console(data));
-      await app.findByLabelText('Pitches');
-    }
-    await app.navigate(...SCREEN_CATALOG[screenName](data));
-    await expectAccessibleControls(app);
-  });
+  it(
+    'on each screen of the catalog',
+    async () => {
+      const data = await seedCatalogData();
+      const app = await renderApp(data.user);
+      const violations = [];
+      for (const [screenName, getRoute] of Object.entries(SCREEN_CATALOG)) {
+        const [routeName, params] = getRoute(data);
+        await app.navigate(routeName, params);
+        violations.push(...(await findViolations(app)).map(text => `${screenName}: ${text}`));
+        if (routeName in playerRoutes) {
+          app.goBack();
+        }
+      }
+      expect(violations).toEqual([]);
+    },
+    CATALOG_TIMEOUT_MS,
+  );
 });

@@ -10,7 +10,8 @@ import {
 } from '../../dev/factories/index.js';
 import { HOUR_MS } from '../../functions/src/domain/index.js';
 import { SlotTile } from '../../src/features/complexes/components/SlotTile';
-import { getSlotLabel, openBookingConfirm, openSlotGrid } from '../support/bookingFlow.js';
+import { openBookingConfirm, openSlotGrid } from '../support/bookingFlow.js';
+import { getSlotLabel } from '../support/getSlotLabel.js';
 import { readCollection, updateDocument } from '../support/database.js';
 import { renderApp } from '../support/renderApp.js';
 

@@ -1,10 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
-import { formatCalendarDate, formatTime } from '../../functions/src/domain/index.js';
-
-/** Returns the label of a tile in the grid of a complex in Paris. */
-export function getSlotLabel({ pitch, slot }, status = 'free') {
-  return `${pitch.name}, ${formatTime(slot.startsAt, 'Europe/Paris')}, ${status}`;
-}
+import { formatCalendarDate } from '../../functions/src/domain/index.js';
+import { getSlotLabel } from './getSlotLabel.js';
 
 /** Goes from Home to the grid that holds `slot`. It searches, as tests share one complex list. */
 export async function openSlotGrid(app, { complex, slot }) {

@@ -9,6 +9,9 @@ jest.mock('react-native-keyboard-controller', () =>
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
 
+// React records a stack for each element that it creates, and Jest's 100 frames make that slow.
+Error.stackTraceLimit = 15;
+
 // The first call of each function starts an emulator process.
 configure({ asyncUtilTimeout: 25_000 });
 
