@@ -111,6 +111,8 @@ export async function renderApp(user, serviceOverrides = {}) {
       act(() => services.network.setConnected(isConnected));
     },
 
+    goBack: () => act(() => instance.navigationRef.goBack()),
+
     close: () => closeInstance(instance),
 
     /** Ends this app and returns a new one, with the same device services and a new Firebase client. */
