@@ -1,11 +1,12 @@
 import { getAuth } from 'firebase-admin/auth';
+import { runTransaction } from '../core/runTransaction.js';
 import { DomainError } from '../domain/index.js';
 import { deletePersonalData } from './deletePersonalData.js';
 import { leaveAllMatches } from './leaveAllMatches.js';
 import { unlistManagedComplexes } from './unlistManagedComplexes.js';
 
 function revokeAccount({ db, clock, userId }) {
-  return db.runTransaction(async transaction => {
+  return runTransaction(db, async transaction => {
     const revocation = await transaction.get(db.doc(`revokedAccounts/${userId}`));
     // Deleting a disabled Auth user would let the same Google account sign up again.
     if (revocation.get('reason') === 'disabled') {

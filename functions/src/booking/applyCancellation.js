@@ -1,5 +1,6 @@
 import { parseRequiredSnapshot } from '../core/documents.js';
 import { createMatchPushes, sendPushes } from '../core/pushes.js';
+import { runTransaction } from '../core/runTransaction.js';
 import { addCalendarDays, hasStarted, NOTIFICATION_TYPES } from '../domain/index.js';
 import { findExistingUserIds } from '../lifecycle/findExistingUserIds.js';
 import { regenerateSlots } from '../slots/regenerateSlots.js';
@@ -46,7 +47,7 @@ export async function applyCancellation(
   { matchId, actorId, cancellationReason, assertAllowed },
 ) {
   const { db, clock } = context;
-  const cancellation = await db.runTransaction(async transaction => {
+  const cancellation = await runTransaction(db, async transaction => {
     const match = parseRequiredSnapshot(await transaction.get(db.doc(`matches/${matchId}`)));
     const now = clock.now();
     assertAllowed?.(match, now);

@@ -2,7 +2,7 @@ import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
 import { getAccountReferences, parseActiveProfile } from '../core/activeProfile.js';
 import { createCallable } from '../core/createCallable.js';
 import { parseRequiredSnapshot, parseSnapshot } from '../core/documents.js';
-import { isTransactionAborted } from '../core/toHttpsError.js';
+import { isTransactionAborted } from '../core/runTransaction.js';
 import {
   assertBelowBookingLimit,
   assertIsJoined,

@@ -1,6 +1,6 @@
-import { GrpcStatus } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import { DomainError } from '../domain/index.js';
+import { isTransactionAborted } from './runTransaction.js';
 
 const CODE_BY_REASON = {
   'invalid-input': 'invalid-argument',
@@ -8,15 +8,6 @@ const CODE_BY_REASON = {
   'not-found': 'not-found',
   'rate-limited': 'resource-exhausted',
 };
-
-/** True when a transaction used up its retries under contention, or expired waiting for a lock. */
-export function isTransactionAborted(error) {
-  return (
-    error.code === GrpcStatus.ABORTED ||
-    (error.code === GrpcStatus.INVALID_ARGUMENT &&
-      error.message.includes('Transaction is invalid or closed'))
-  );
-}
 
 /** Converts an expected failure. Any other error is returned as it is, and reported as `internal`. */
 export function toHttpsError(error) {

@@ -1,12 +1,13 @@
 import { parseSnapshot } from '../core/documents.js';
 import { sendPushes } from '../core/pushes.js';
+import { runTransaction } from '../core/runTransaction.js';
 import { DomainError, getFriendshipStatus } from '../domain/index.js';
 import { acceptFriendship, getFriendshipReference } from './friendshipDocuments.js';
 
 export async function respondToFriendRequest(context, { userId: otherId, isAccepted }) {
   const { db, userId } = context;
   const reference = getFriendshipReference(db, userId, otherId);
-  const pushes = await db.runTransaction(async transaction => {
+  const pushes = await runTransaction(db, async transaction => {
     const friendship = parseSnapshot(await transaction.get(reference));
     const status = getFriendshipStatus(friendship, userId);
     if (status === 'outgoing') {

@@ -1,6 +1,7 @@
 import { getActiveProfileOrNull } from '../accounts/getActiveProfileOrNull.js';
 import { parseSnapshot } from '../core/documents.js';
 import { createPushes, sendPushes } from '../core/pushes.js';
+import { runTransaction } from '../core/runTransaction.js';
 import {
   createInvalidInputError,
   DomainError,
@@ -69,7 +70,7 @@ export async function sendFriendRequest(context, { userId: otherId }) {
   if (otherId === userId) {
     throw createInvalidInputError('userId', "You can't add yourself as a friend.");
   }
-  const pushes = await db.runTransaction(transaction =>
+  const pushes = await runTransaction(db, transaction =>
     writeRequest({ db, transaction }, { userId, otherId, now: clock.now() }),
   );
   await sendPushes(context, pushes);

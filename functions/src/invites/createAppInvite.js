@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { parseRequiredSnapshot, parseSnapshot } from '../core/documents.js';
 import { getFunctionUrl } from '../core/getFunctionUrl.js';
+import { runTransaction } from '../core/runTransaction.js';
 import {
   assertIsJoined,
   assertRosterOpen,
@@ -48,7 +49,7 @@ async function getOrCreateCode({ db, transaction }, { inviterId, matchId, now })
 }
 
 export async function createAppInvite({ db, clock, userId }, { matchId = null }) {
-  const code = await db.runTransaction(transaction =>
+  const code = await runTransaction(db, transaction =>
     getOrCreateCode({ db, transaction }, { inviterId: userId, matchId, now: clock.now() }),
   );
   return { code, url: `${getFunctionUrl('getInvitePage')}?code=${code}` };

@@ -1,3 +1,4 @@
+import { runTransaction } from '../core/runTransaction.js';
 import { getAppInviteErrorVariant, parseInviteCode } from '../domain/index.js';
 import { renderInvitePage, renderUnavailablePage } from './page/renderInvitePage.js';
 import { readAppInvite } from './readAppInvite.js';
@@ -16,7 +17,7 @@ async function buildPage({ db, clock }, code) {
   const storeUrls = { appStore: process.env.APP_STORE_URL, playStore: process.env.PLAY_STORE_URL };
   const details =
     code &&
-    (await db.runTransaction(transaction => readAppInvite({ db, transaction }, code), {
+    (await runTransaction(db, transaction => readAppInvite({ db, transaction }, code), {
       readOnly: true,
     }));
   if (!details) {

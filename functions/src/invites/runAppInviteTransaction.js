@@ -1,4 +1,5 @@
 import { parseSnapshot } from '../core/documents.js';
+import { runTransaction } from '../core/runTransaction.js';
 import { DomainError, getAppInviteErrorVariant, HOUR_MS, LIMITS } from '../domain/index.js';
 import { getParticipationReference } from '../matches/participations.js';
 import { findBlockedIds } from '../moderation/findBlockedIds.js';
@@ -43,7 +44,7 @@ function assertAcceptable({ invite, match }, { userId, now }) {
  * Wrong codes are counted in the same transaction, so parallel guesses cannot pass the limit.
  */
 export async function runAppInviteTransaction({ db, clock, userId }, code, handler) {
-  const outcome = await db.runTransaction(async transaction => {
+  const outcome = await runTransaction(db, async transaction => {
     const now = clock.now();
     const [attempts, details] = await Promise.all([
       transaction.get(db.doc(`inviteCodeAttempts/${userId}`)),

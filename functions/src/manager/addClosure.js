@@ -1,3 +1,4 @@
+import { runTransaction } from '../core/runTransaction.js';
 import {
   addClosureSchema,
   createInvalidInputError,
@@ -29,7 +30,7 @@ async function addClosure(context, { complexId, closureId, startDate, endDate, p
   const id = closureId ?? db.collection('complexes').doc().id;
   const closure = { id, startDate, endDate, pitchIds };
 
-  await db.runTransaction(async transaction => {
+  await runTransaction(db, async transaction => {
     const { complex, pitches } = await getManagedComplexWithPitches(
       context,
       transaction,

@@ -1,5 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { parseRequiredSnapshot } from '../core/documents.js';
+import { runTransaction } from '../core/runTransaction.js';
 import { blockSlotsSchema, DomainError, hasEnded } from '../domain/index.js';
 import { getAllById } from './getAllById.js';
 import { createManagerCallable, getManagedComplexes } from './managerAccess.js';
@@ -39,7 +40,7 @@ function writeBlock({ db, userId }, transaction, { slot, note, isPhoneBooking })
 /** Blocks every slot or none. Blocking a blocked slot replaces its note. */
 async function blockSlots(context, { slotIds, note, isPhoneBooking = false }) {
   const { db, clock } = context;
-  await db.runTransaction(async transaction => {
+  await runTransaction(db, async transaction => {
     const snapshots = await getAllById({ db, transaction }, 'slots', slotIds);
     const slots = snapshots.map(parseRequiredSnapshot);
     await getManagedComplexes(context, transaction, slots);

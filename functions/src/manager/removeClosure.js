@@ -1,10 +1,11 @@
+import { runTransaction } from '../core/runTransaction.js';
 import { removeClosureSchema } from '../domain/index.js';
 import { regenerateSlots } from '../slots/regenerateSlots.js';
 import { createManagerCallable, getManagedComplex } from './managerAccess.js';
 
 async function removeClosure(context, { complexId, closureId }) {
   const { db } = context;
-  await db.runTransaction(async transaction => {
+  await runTransaction(db, async transaction => {
     const { closures = [] } = await getManagedComplex(context, transaction, complexId);
     transaction.update(db.doc(`complexes/${complexId}`), {
       closures: closures.filter(closure => closure.id !== closureId),

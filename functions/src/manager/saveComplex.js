@@ -1,3 +1,4 @@
+import { runTransaction } from '../core/runTransaction.js';
 import { complexSchema } from '../domain/index.js';
 import { regenerateSlots } from '../slots/regenerateSlots.js';
 import { createManagerCallable, parseManagedComplex } from './managerAccess.js';
@@ -24,7 +25,7 @@ async function saveComplex(context, { complexId, newComplexId, ...input }) {
   const reference = db.doc(`complexes/${id}`);
   const fields = { ...input, phoneNumber: input.phoneNumber || null };
 
-  const hasOutdatedSlots = await db.runTransaction(async transaction => {
+  const hasOutdatedSlots = await runTransaction(db, async transaction => {
     const snapshot = await transaction.get(reference);
     if (!complexId && !snapshot.exists) {
       transaction.create(reference, { id, managerId: userId, ...NEW_COMPLEX_FIELDS, ...fields });

@@ -1,3 +1,4 @@
+import { runTransaction } from '../core/runTransaction.js';
 import {
   createInvalidInputError,
   DomainError,
@@ -48,7 +49,7 @@ async function savePitch(context, { pitchId, newPitchId, ...fields }) {
   const id = pitchId ?? newPitchId ?? db.collection('pitches').doc().id;
   const reference = db.doc(`pitches/${id}`);
 
-  await db.runTransaction(async transaction => {
+  await runTransaction(db, async transaction => {
     const { complex, pitches } = await getManagedComplexWithPitches(
       context,
       transaction,

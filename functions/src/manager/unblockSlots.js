@@ -1,4 +1,5 @@
 import { parseRequiredSnapshot, parseSnapshot } from '../core/documents.js';
+import { runTransaction } from '../core/runTransaction.js';
 import { slotIdsSchema } from '../domain/index.js';
 import { regenerateSlots } from '../slots/regenerateSlots.js';
 import { releaseSlot } from '../slots/releaseSlot.js';
@@ -34,7 +35,7 @@ async function releaseBlockedSlots(context, transaction, slotIds) {
 }
 
 async function unblockSlots(context, { slotIds }) {
-  const outdatedPitches = await context.db.runTransaction(transaction =>
+  const outdatedPitches = await runTransaction(context.db, transaction =>
     releaseBlockedSlots(context, transaction, slotIds),
   );
   await Promise.all(

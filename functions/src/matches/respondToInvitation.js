@@ -1,6 +1,6 @@
 import { createCallable } from '../core/createCallable.js';
 import { parseRequiredSnapshot } from '../core/documents.js';
-import { isTransactionAborted } from '../core/toHttpsError.js';
+import { isTransactionAborted } from '../core/runTransaction.js';
 import {
   assertIsInvited,
   assertMatchNotCancelled,

@@ -1,6 +1,7 @@
 import { getAccountReferences, parseActiveProfile } from '../core/activeProfile.js';
 import { parseRequiredSnapshot } from '../core/documents.js';
 import { sendPushes } from '../core/pushes.js';
+import { runTransaction } from '../core/runTransaction.js';
 
 /**
  * Runs `callback({ db, transaction }, { match, now })` in a transaction that has read the match,
@@ -9,7 +10,7 @@ import { sendPushes } from '../core/pushes.js';
  */
 export async function runMatchTransaction(context, matchId, callback, { shouldCheckAccount } = {}) {
   const { db, clock, userId } = context;
-  const pushes = await db.runTransaction(async transaction => {
+  const pushes = await runTransaction(db, async transaction => {
     const [matchSnapshot, ...accountSnapshots] = await transaction.getAll(
       db.doc(`matches/${matchId}`),
       ...(shouldCheckAccount ? getAccountReferences(db, userId) : []),

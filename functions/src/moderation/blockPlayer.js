@@ -1,4 +1,5 @@
 import { parseRequiredSnapshot } from '../core/documents.js';
+import { runTransaction } from '../core/runTransaction.js';
 import { createInvalidInputError } from '../domain/index.js';
 import { getFriendshipReference } from '../friends/friendshipDocuments.js';
 
@@ -6,7 +7,7 @@ export async function blockPlayer({ db, clock, userId }, { userId: blockedId }) 
   if (blockedId === userId) {
     throw createInvalidInputError('userId', "You can't block yourself.");
   }
-  await db.runTransaction(async transaction => {
+  await runTransaction(db, async transaction => {
     const [block, profile] = await transaction.getAll(
       db.doc(`blocks/${userId}_${blockedId}`),
       db.doc(`profiles/${blockedId}`),

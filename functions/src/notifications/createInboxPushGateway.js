@@ -1,5 +1,6 @@
 import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 import { parseSnapshot } from '../core/documents.js';
+import { runTransaction } from '../core/runTransaction.js';
 import { getChatNotificationId, NOTIFICATION_TYPES } from '../domain/index.js';
 
 function createNotification(payload) {
@@ -19,7 +20,7 @@ function writeChatNotification(profileReference, payload) {
   const reference = profileReference
     .collection('notifications')
     .doc(getChatNotificationId(payload.matchId));
-  return getFirestore().runTransaction(async transaction => {
+  return runTransaction(getFirestore(), async transaction => {
     const [profile, current] = await transaction.getAll(profileReference, reference);
     const isCovered = current.exists && parseSnapshot(current).sentAt >= payload.sentAt;
     // A deleted account stays in the `joinedIds` of its past matches.

@@ -1,5 +1,6 @@
 import { assertNotRevoked, getAccountReferences } from '../core/activeProfile.js';
 import { getFunctionUrl } from '../core/getFunctionUrl.js';
+import { runTransaction } from '../core/runTransaction.js';
 import { AWARDS, getSearchTokens } from '../domain/index.js';
 
 function getNewProfileFields(userId, now) {
@@ -28,7 +29,7 @@ async function replacePhoto({ db, transaction }, userId, photoBase64) {
 
 export async function saveProfile({ db, clock, userId }, { displayName, photoBase64 }) {
   const reference = db.doc(`profiles/${userId}`);
-  await db.runTransaction(async transaction => {
+  await runTransaction(db, async transaction => {
     const [profile, revocation] = await transaction.getAll(...getAccountReferences(db, userId));
     assertNotRevoked(revocation);
     const fields = { displayName, searchTokens: getSearchTokens(displayName) };

@@ -1,4 +1,5 @@
 import { parseRequiredSnapshot, parseSnapshot } from '../core/documents.js';
+import { runTransaction } from '../core/runTransaction.js';
 import {
   DAY_MS,
   getGeneratedDates,
@@ -52,7 +53,7 @@ async function readSlotsToRegenerate({ db, transaction }, plan) {
 }
 
 function regenerateDate({ db, clock }, { complexId, pitchId, businessDate }) {
-  return db.runTransaction(async transaction => {
+  return runTransaction(db, async transaction => {
     const snapshots = await transaction.getAll(
       db.doc(`complexes/${complexId}`),
       db.doc(`pitches/${pitchId}`),
