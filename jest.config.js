@@ -20,7 +20,10 @@ function createAppProject(platform, testDirectories) {
     transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
     transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/tests/support/setUpAppTests.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/tests/support/setUpAppTests.js',
+      '<rootDir>/tests/support/retryFailedTests.js',
+    ],
   };
 }
 
